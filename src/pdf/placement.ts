@@ -1,0 +1,80 @@
+import { linesOf, type TextBlock } from '@/domain/recognition';
+
+import { ASCENT, DESCENT, UNITS_PER_EM } from './fontProgram';
+import { letterCount } from './layerWords';
+import type { Rectangle } from './pageLayout';
+
+// A PDF has no words or lines: each reader guesses them from distances. These shares of the font size keep all the
+// guesses right.
+const NARROWEST_WORD = 0.05;
+const NARROWEST_GAP = 0.15;
+/** In a line of single letters, such as "॥ ३ ॥", anything narrower is taken for letter-spacing. */
+const NARROWEST_GAP_BETWEEN_LETTERS = 0.45;
+/** Anything wider is taken for the gap between columns. */
+const WIDEST_GAP = 0.5;
+/** How far a word may leave its ink to keep its line level. Past that, the line follows the ink. */
+const LEVELLING = 0.25;
+/** Lines that come closer are taken for one. */
+const LINE_CLEARANCE = 0.55;
+/** Letters that are more slender than this are taken for one letter printed twice. */
+const TALLEST_LETTER_IN_WIDTHS = 4;
+const MIDDLE_ABOVE_BASELINE = (ASCENT + DESCENT) / 2 / UNITS_PER_EM;
+
+/** In points, with y upwards. */
+export interface PlacedWord {
+  text: string;
+  letters: number;
+  left: number;
+  baseline: number;
+  width: number;
+  fontSize: number;
+}
+
+function median(values: number[]): number {
+  return values.sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
+function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}
+
+function placeLine(line: TextBlock[], image: Rectangle): PlacedWord[] {
+  const boxes = line.map(({ text, x, y, w, h }) => ({
+    text,
+    letters: letterCount(text),
+    left: image.left + x * image.width,
+    middle: image.bottom + (1 - y - h / 2) * image.height,
+    width: w * image.width,
+    height: h * image.height,
+  }));
+  const letterWidth = median(boxes.map((box) => box.width / box.letters));
+  const height = median(boxes.map((box) => box.height));
+  const fontSize = Math.max(0.1, Math.min(height, TALLEST_LETTER_IN_WIDTHS * letterWidth));
+  const middles = boxes.map((box) => box.middle);
+  const level = (Math.min(...middles) + Math.max(...middles)) / 2;
+  const narrowestGap = boxes.every((box) => box.letters === 1) ? NARROWEST_GAP_BETWEEN_LETTERS : NARROWEST_GAP;
+
+  return boxes.map(({ text, letters, left, middle, width }, index) => {
+    const pitch = index + 1 < boxes.length ? boxes[index + 1].left - left : null;
+    const fitted =
+      pitch === null ? width : clamp(width, pitch - WIDEST_GAP * fontSize, pitch - narrowestGap * fontSize);
+    const levelled = clamp(level, middle - LEVELLING * fontSize, middle + LEVELLING * fontSize);
+    const baseline = levelled - MIDDLE_ABOVE_BASELINE * fontSize;
+    return { text, letters, left, baseline, width: Math.max(fitted, NARROWEST_WORD * fontSize), fontSize };
+  });
+}
+
+function clearOf(previous: PlacedWord | undefined, line: PlacedWord[]): PlacedWord[] {
+  const [first] = line;
+  if (!previous || first.left >= previous.left + previous.width) return line;
+  const clearance = LINE_CLEARANCE * Math.max(first.fontSize, previous.fontSize);
+  const below = previous.baseline - first.baseline;
+  if (Math.abs(below) >= clearance) return line;
+  return line.map((word) => ({ ...word, baseline: word.baseline - (clearance - below) }));
+}
+
+export function placeWords(blocks: TextBlock[], image: Rectangle): PlacedWord[] {
+  const words: PlacedWord[] = [];
+  for (const line of linesOf(blocks)) words.push(...clearOf(words.at(-1), placeLine(line, image)));
+  return words;
+}
