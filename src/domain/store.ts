@@ -18,7 +18,7 @@ export interface Store {
 }
 
 export type Change =
-  /** A session's title, date, or set or order of pages. */
+  /** A session's title, date, thumbnail, or set or order of pages. */
   | { kind: 'session'; sessionId: string }
   /** One page's status, image or text. */
   | { kind: 'page'; sessionId: string; pageId: string }

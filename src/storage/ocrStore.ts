@@ -4,6 +4,7 @@ import type { OcrStore, TurnedImage } from '@/domain/store';
 
 import type { Database, SqlValue, Transaction } from './database';
 import { replaceText, SUMMARY_COLUMNS, toSummary, updatePage, type PageRow } from './pageRows';
+import { touchSession } from './sessionStore';
 
 const IS_WAITING = "ocrStatus IN ('queued', 'processing')";
 const CLEAN_SLATE = { ocrError: null, interruptedAttempts: 0, mayReplaceEdits: 0 };
@@ -72,6 +73,7 @@ export function createOcrStore(database: Database): OcrStore {
         await updatePage(transaction, page, { ...CLEAN_SLATE, ...image, ocrStatus: 'done', edited: state.keepsEdits });
         await replaceBlocks(transaction, page.id, blocks);
         if (!state.keepsEdits) await replaceText(transaction, page.id, textOf(blocks));
+        if (upright) transaction.announce({ kind: 'session', sessionId: page.sessionId });
       }),
 
     fail: (page, message) =>
@@ -94,6 +96,7 @@ export function createOcrStore(database: Database): OcrStore {
       database.write(async (transaction) => {
         await updatePage(transaction, page, { ...RERUN, ...imageColumns(image), turnedByUser: 1 });
         await replaceBlocks(transaction, page.id, []);
+        await touchSession(transaction, page.sessionId);
       }),
   };
 }

@@ -1,0 +1,23 @@
+import { IMAGE_MISSING, isWaiting, type PageSummary } from './page';
+import { countOf, namePages } from './wording';
+
+/** Why these pages cannot be exported yet, if they cannot. */
+export function exportObstacle(pages: PageSummary[]): string | null {
+  if (pages.length === 0) return 'This session has no pages to export.';
+  const waiting = pages.filter(isWaiting).length;
+  return waiting > 0 ? `${countOf(waiting, 'page')} still to be read. You can export when reading finishes.` : null;
+}
+
+/** What will be missing from the PDF. */
+export function pdfShortfalls(pages: PageSummary[]): string[] {
+  const lost: number[] = [];
+  const imageOnly: number[] = [];
+  for (const { position, ocrStatus, ocrError, hasText } of pages) {
+    if (ocrError === IMAGE_MISSING) lost.push(position + 1);
+    else if (ocrStatus === 'failed' || !hasText) imageOnly.push(position + 1);
+  }
+  const shortfalls: string[] = [];
+  if (imageOnly.length > 0) shortfalls.push(`${namePages(imageOnly)} will be image only, with no text to search.`);
+  if (lost.length > 0) shortfalls.push(`${namePages(lost)} will be blank, with only searchable text: image missing.`);
+  return shortfalls;
+}

@@ -1,0 +1,90 @@
+import { createStore } from 'zustand';
+
+import { explain } from '@/domain/problem';
+import type { SaveReport } from '@/domain/saveReport';
+import { UnreadableImageError } from '@/domain/services';
+import type { Destination } from '@/domain/session';
+
+import { STORED_IMAGE, withNewImage } from './pageImages';
+import { CAPTURES_FOLDER, type Resources } from './resources';
+
+const FROM_CAMERA = { source: 'camera', sourcePdfName: null, sourcePdfPage: null, sizeInPoints: null } as const;
+
+/** Scanned images that are in no session yet. They wait in app storage, named in capture order, and survive a kill. */
+export class Captures {
+  readonly pending = createStore<{ paths: string[] }>(() => ({ paths: [] }));
+  private lastNumber = 0;
+
+  constructor(private readonly resources: Resources) {}
+
+  get paths(): string[] {
+    return this.pending.getState().paths;
+  }
+
+  async recoverAfterRestart(): Promise<void> {
+    const { files, scanner } = this.resources;
+    const names = (await files.list(files.documentUri(CAPTURES_FOLDER))).sort();
+    this.lastNumber = parseInt(names.at(-1) ?? '0', 10);
+    this.pending.setState({ paths: names.map((name) => `${CAPTURES_FOLDER}/${name}`) });
+    await this.keep(await scanner.unclaimedCaptures());
+  }
+
+  /** Returns how many could not be moved. Those stay with the scanner, where the next start looks for them. */
+  async keep(uris: string[]): Promise<number> {
+    const { files, system } = this.resources;
+    let failures = 0;
+    for (const uri of uris) {
+      const path = `${CAPTURES_FOLDER}/${String(++this.lastNumber).padStart(6, '0')}-${system.newId()}.jpg`;
+      try {
+        await files.move(uri, files.documentUri(path));
+        this.pending.setState({ paths: [...this.paths, path] });
+      } catch {
+        failures++;
+      }
+    }
+    return failures;
+  }
+
+  /** A damaged capture is dropped. Any other failure stops there, and that capture and the rest stay pending. */
+  saveTo(destination: Destination, onProgress: (handled: number) => void): Promise<SaveReport> {
+    return this.resources.system.keepAwakeWhile(async () => {
+      const report: SaveReport = { total: this.paths.length, saved: 0, unreadable: [], stoppedBy: null };
+      try {
+        for (const [index, path] of this.paths.entries()) {
+          if (await this.savePage(path, destination)) report.saved++;
+          else report.unreadable.push(index + 1);
+          this.pending.setState({ paths: this.paths.slice(1) });
+          onProgress(index + 1);
+        }
+      } catch (error) {
+        report.stoppedBy = explain(error, "A page couldn't be saved");
+      }
+      return report;
+    });
+  }
+
+  async discard(): Promise<void> {
+    const { files } = this.resources;
+    await files.remove(files.documentUri(CAPTURES_FOLDER));
+    this.pending.setState({ paths: [] });
+  }
+
+  private async savePage(capturePath: string, destination: Destination): Promise<boolean> {
+    const { store, files, images, system } = this.resources;
+    const captureUri = files.documentUri(capturePath);
+    const { defaultLanguage: language } = await store.settings.get();
+    try {
+      await withNewImage(
+        this.resources,
+        (uri) => images.writeJpeg(captureUri, uri, STORED_IMAGE),
+        (image) =>
+          store.pages.add(destination, { ...image, ...FROM_CAMERA, id: system.newId(), language, capturePath }),
+      );
+      return true;
+    } catch (error) {
+      if (!(error instanceof UnreadableImageError)) throw error;
+      await files.remove(captureUri);
+      return false;
+    }
+  }
+}
