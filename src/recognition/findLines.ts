@@ -1,0 +1,92 @@
+import { boxAround, lengthOf, type Line, pointAlong, type Size, sum } from './geometry';
+import type { LineMap, Page } from './models';
+import { traceLines } from './traceLines';
+
+/** The page as the finder sees it at one zoom. */
+export interface Look {
+  zoom: number;
+  lines: Line[];
+  votes: number[];
+}
+
+// Sides and bodies are in pixels of the finder's view.
+const FIRST_SIDE = 1152;
+const DISTANT_SIDE = 256;
+const LONGEST_SIDE = 4096;
+const BODY = { least: 8, ideal: 12, most: 22, giant: 44 };
+
+/** Bounds the finder's memory: a larger view is shown to it in bands. */
+const MOST_PIXELS_AT_ONCE = 1_600_000;
+const BAND_OVERLAP = 64;
+
+export function firstLook(page: Page): Promise<Look> {
+  return look(page, Math.min(1, FIRST_SIDE / longSideOf(page)));
+}
+
+/** Looks again, closer or from further off, until both the page's smallest print and its largest are in focus. */
+export async function findLines(page: Page, first: Look): Promise<Line[]> {
+  const distant = await look(page, Math.min(first.zoom / 3, DISTANT_SIDE / longSideOf(page)));
+  const lines = withGiants(first, distant.lines);
+  if (lines.length === 0) return [];
+
+  const body = smallBodyOf(lines);
+  if (body * first.zoom >= BODY.least && body * first.zoom <= BODY.most) return lines;
+  return withGiants(await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSideOf(page))), lines);
+}
+
+/** The body that a fifth of the text is smaller than. */
+function smallBodyOf(lines: Line[]): number {
+  let remaining = sum(lines.map(lengthOf)) / 5;
+  const bySize = [...lines].sort((a, b) => a.body - b.body);
+  return (bySize.find((line) => (remaining -= lengthOf(line)) <= 0) ?? bySize[0]).body;
+}
+
+/** Print too large for a close look falls to pieces in it, so it is taken from a more distant one. */
+function withGiants(close: Look, distantLines: Line[]): Line[] {
+  const isBlurOfLines = (giant: Line): boolean =>
+    sum(
+      close.lines
+        .filter((line) => liesOn(giant, line) && lengthOf(line) > 6 * line.body && line.body < giant.body / 2)
+        .map(lengthOf),
+    ) >
+    lengthOf(giant) / 2;
+  const giants = distantLines.filter((line) => line.body * close.zoom > BODY.giant && !isBlurOfLines(line));
+  return [...giants, ...close.lines.filter((line) => !giants.some((giant) => liesOn(giant, line)))];
+}
+
+function liesOn(giant: Line, line: Line): boolean {
+  const { x, y } = pointAlong(line, 0.5);
+  const { left, right } = boxAround(giant.centre);
+  return x > left && x < right && Math.abs(y - pointAlong(giant, (x - left) / (right - left)).y) < 0.8 * giant.body;
+}
+
+async function look(page: Page, zoom: number): Promise<Look> {
+  const inView = (side: number): number => Math.max(1, Math.round((side * zoom) / 32)) * 32;
+  const map = await mapInBands(page, { width: inView(page.width), height: inView(page.height) });
+  return { zoom, lines: traceLines(map, page), votes: map.votes };
+}
+
+async function mapInBands(page: Page, view: Size): Promise<LineMap> {
+  const width = view.width / 2;
+  const height = view.height / 2;
+  const cells = width * height;
+  const map = { width, height, core: new Uint8Array(cells), bodies: new Uint8Array(cells), votes: [0, 0, 0, 0] };
+  const bandHeight = Math.floor(MOST_PIXELS_AT_ONCE / view.width / 32) * 32;
+  const scale = page.height / view.height;
+
+  for (let start = 0; start < view.height; start += bandHeight) {
+    const top = Math.max(0, start - BAND_OVERLAP);
+    const bottom = Math.min(view.height, start + bandHeight + BAND_OVERLAP);
+    const part = { left: 0, top: top * scale, right: page.width, bottom: bottom * scale };
+    const band = await page.mapLines(part, { width: view.width, height: bottom - top });
+    const overlap = ((start - top) / 2) * width;
+    map.core.set(band.core.subarray(overlap), (start / 2) * width);
+    map.bodies.set(band.bodies.subarray(overlap), (start / 2) * width);
+    map.votes = map.votes.map((votes, turns) => votes + band.votes[turns]);
+  }
+  return map;
+}
+
+function longSideOf({ width, height }: Size): number {
+  return Math.max(width, height);
+}

@@ -1,0 +1,61 @@
+import type { QuarterTurns } from '@/domain/recognition';
+import { findLines, firstLook } from './findLines';
+import { lengthOf, type Line, sum } from './geometry';
+import type { Page } from './models';
+import { readLine } from './readLine';
+
+export interface TracedPage {
+  page: Page;
+  lines: Line[];
+}
+
+const SURE_SHARE_OF_VOTES = 0.8;
+const LINES_TRIED = 5;
+/** Upside-down print reads as letters too, but seldom with more confidence than this. */
+const CHANCE_CONFIDENCE = 0.75;
+/** Most pages arrive upright, so another turn has to read clearly better. */
+const UPRIGHT_EDGE = { factor: 1.5, letters: 1 };
+
+export async function traceAsItLies(page: Page): Promise<TracedPage> {
+  return { page, lines: await findLines(page, await firstLook(page)) };
+}
+
+/** The finder's votes settle most pages. When they don't, the reader tries a few lines each way up. */
+export async function traceUpright(turned: (turns: QuarterTurns) => Page): Promise<TracedPage> {
+  const page = turned(0);
+  const look = await firstLook(page);
+  const level = { page, lines: await findLines(page, look) };
+  if (look.votes[0] > SURE_SHARE_OF_VOTES * sum(look.votes) + 10) return level;
+
+  const sideways = await traceAsItLies(turned(1));
+  let best = level;
+  let bestScore = (await legibilityOf(level)) * UPRIGHT_EDGE.factor + UPRIGHT_EDGE.letters;
+  for (const candidate of [sideways, halfTurned(level.lines, turned(2)), halfTurned(sideways.lines, turned(3))]) {
+    const score = await legibilityOf(candidate);
+    if (score > bestScore) {
+      best = candidate;
+      bestScore = score;
+    }
+  }
+  // Lines traced upside down are good enough to try, but the finder is more exact the right way up.
+  return best.page.quarterTurns < 2 ? best : traceAsItLies(best.page);
+}
+
+function halfTurned(lines: Line[], page: Page): TracedPage {
+  const turn = ({ centre, body }: Line): Line => ({
+    centre: centre.map(({ x, y }) => ({ x: page.width - x, y: page.height - y })).reverse(),
+    body,
+  });
+  return { page, lines: lines.map(turn) };
+}
+
+/** About how many letters are read for certain in the page's longest lines. */
+async function legibilityOf({ page, lines }: TracedPage): Promise<number> {
+  const longest = [...lines].sort((a, b) => lengthOf(b) / b.body - lengthOf(a) / a.body).slice(0, LINES_TRIED);
+  let score = 0;
+  for (const line of longest) {
+    const { letters, confidence } = await readLine(page, line);
+    score += (letters * Math.max(0, confidence - CHANCE_CONFIDENCE)) / (1 - CHANCE_CONFIDENCE);
+  }
+  return score;
+}

@@ -1,0 +1,43 @@
+import type { Recognizer, TextBlock } from '@/domain/recognition';
+import { clamp, type Size } from './geometry';
+import { inReadingOrder } from './layout/readingOrder';
+import { loadModels, type OpenPage } from './models';
+import { traceAsItLies, traceUpright } from './orientation';
+import { isText, readLine, type ReadLine, type Word } from './readLine';
+import type { Runtime } from './runtime';
+
+const LETTER_OR_DIGIT = /[0-9A-Za-zअ-हॐ०-९]/;
+
+/** Loads the models on first use. A load that fails is tried again for the next page. */
+export function createRecognizer(runtime: Runtime): Recognizer {
+  let models: Promise<OpenPage> | null = null;
+
+  return {
+    async recognize(imagePath, _language, options) {
+      models ??= loadModels(runtime).catch((error: unknown) => {
+        models = null;
+        throw error;
+      });
+      const openPage = await models;
+      const image = await runtime.decodeGrey(imagePath);
+      const { page, lines } = options?.keepOrientation
+        ? await traceAsItLies(openPage(image, 0))
+        : await traceUpright((turns) => openPage(image, turns));
+
+      const read: ReadLine[] = [];
+      for (const line of lines) read.push(await readLine(page, line));
+
+      const blocks = inReadingOrder(read.filter(isText))
+        .map((row) => row.flatMap(({ words }) => words))
+        .filter((words) => words.some(({ text }) => LETTER_OR_DIGIT.test(text)))
+        .flatMap((words, line) => words.map((word) => blockOf(word, line, page)));
+      return { blocks, quarterTurns: blocks.length > 0 ? page.quarterTurns : 0 };
+    },
+  };
+}
+
+function blockOf({ text, box }: Word, line: number, { width, height }: Size): TextBlock {
+  const x = clamp(box.left / width, 0, 1);
+  const y = clamp(box.top / height, 0, 1);
+  return { text, x, y, w: clamp(box.right / width, 0, 1) - x, h: clamp(box.bottom / height, 0, 1) - y, line };
+}
