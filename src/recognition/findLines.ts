@@ -1,4 +1,5 @@
-import { boxAround, lengthOf, type Line, pointAlong, type Size, sum } from './geometry';
+import { boxAround, lengthOf, type Line, pointAlong, type Size } from './geometry';
+import { sum } from './numbers';
 import type { LineMap, Page } from './models';
 import { traceLines } from './traceLines';
 

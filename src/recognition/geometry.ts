@@ -1,4 +1,5 @@
 import type { QuarterTurns } from '@/domain/recognition';
+import { clamp } from './numbers';
 
 export interface Point {
   x: number;
@@ -77,16 +78,4 @@ export function frameOf(line: Line): (along: number, below: number) => Point {
     const { x, y } = pointAlong(line, along * bodyShare);
     return { x: x - span.y * bodyShare * below, y: y + span.x * bodyShare * below };
   };
-}
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
-}
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-export function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1];
 }

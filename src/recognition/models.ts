@@ -62,7 +62,7 @@ export async function loadModels(runtime: Runtime): Promise<OpenPage> {
   };
   const tables = await reader.run(onePixel, ['grams', 'gram_costs', 'back_off_costs']);
   const letterOdds = {
-    grams: tables.grams.data as Uint32Array,
+    grams: new Uint32Array(tables.grams.data as Int32Array),
     costs: tables.gram_costs.data as Uint8Array,
     backOffCosts: tables.back_off_costs.data as Uint8Array,
   };

@@ -1,6 +1,7 @@
 import type { QuarterTurns } from '@/domain/recognition';
 import { findLines, firstLook } from './findLines';
-import { lengthOf, type Line, sum } from './geometry';
+import { lengthOf, type Line } from './geometry';
+import { sum } from './numbers';
 import type { Page } from './models';
 import { readLine } from './readLine';
 
@@ -14,7 +15,7 @@ const LINES_TRIED = 5;
 /** Upside-down print reads as letters too, but seldom with more confidence than this. */
 const CHANCE_CONFIDENCE = 0.75;
 /** Most pages arrive upright, so another turn has to read clearly better. */
-const UPRIGHT_EDGE = { factor: 1.5, letters: 1 };
+const UPRIGHT_EDGE = { factor: 1.5, letters: 4 };
 
 export async function traceAsItLies(page: Page): Promise<TracedPage> {
   return { page, lines: await findLines(page, await firstLook(page)) };

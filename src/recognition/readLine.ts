@@ -1,5 +1,6 @@
 import { decode } from './decode';
-import { type Box, boxAround, frameOf, lengthOf, type Line, sum } from './geometry';
+import { type Box, boxAround, frameOf, lengthOf, type Line } from './geometry';
+import { sum } from './numbers';
 import type { Page } from './models';
 import { wordsOf } from './words';
 
@@ -23,6 +24,9 @@ const HALF_HEIGHT = 1.2;
 /** How far vowel signs reach above and below a line's middle, in bodies. */
 const WORD_TOP = -0.95;
 const WORD_BOTTOM = 0.85;
+
+const LEAST_CONFIDENCE = 0.55;
+const SHORTNESS_PENALTY = 0.3;
 
 export async function readLine(page: Page, line: Line): Promise<ReadLine> {
   const at = frameOf(line);
@@ -53,5 +57,5 @@ export async function readLine(page: Page, line: Line): Promise<ReadLine> {
 
 /** The finder also traces scraps of pictures and borders. The reader doubts those, and the shorter, the less it shows. */
 export function isText({ words, letters, confidence }: ReadLine): boolean {
-  return words.length > 0 && confidence >= 0.55 + 0.3 / letters;
+  return words.length > 0 && confidence >= LEAST_CONFIDENCE + SHORTNESS_PENALTY / letters;
 }

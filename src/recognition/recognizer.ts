@@ -1,5 +1,6 @@
 import type { Recognizer, TextBlock } from '@/domain/recognition';
-import { clamp, type Size } from './geometry';
+import { type Size } from './geometry';
+import { clamp } from './numbers';
 import { inReadingOrder } from './layout/readingOrder';
 import { loadModels, type OpenPage } from './models';
 import { traceAsItLies, traceUpright } from './orientation';

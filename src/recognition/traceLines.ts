@@ -1,4 +1,5 @@
-import { type Line, type Point, type Size, sum } from './geometry';
+import { type Line, type Point, type Size } from './geometry';
+import { sum } from './numbers';
 import type { LineMap } from './models';
 
 /** Core cells side by side in one row of the map. */

@@ -10,27 +10,39 @@ export interface StripWord {
 
 // In pixels of the strip.
 const FRAME_WIDTH = 4;
-const LETTER_REACH = 24;
+const MARK_ERROR = 12;
+const WIDEST_LETTER = 44;
 const WIDEST_ELLIPSIS = 70;
 
-/** Parts a line's letters into words. The reader marks only some spot on each letter, so the ink gives the edges. */
+/** Parts a line's letters into words. The reader marks only about where a letter starts, so the ink gives the edges. */
 export function wordsOf(letters: Letter[], inked: Uint8Array): StripWord[] {
-  const columnOf = ({ frame }: Letter): number => Math.min(inked.length - 1, (frame + 0.5) * FRAME_WIDTH);
-  const words = splitAtSpaces(withoutLeaders(letters, inked.length)).map((word) => ({
-    text: spell(word.map(({ text }) => text)),
-    start: columnOf(word[0]),
-    end: columnOf(word[word.length - 1]),
-  }));
-
-  return words.map(({ text, start, end }, index) => {
-    const before = widestGap(inked, Math.max(words[index - 1]?.end ?? 0, start - LETTER_REACH), start + FRAME_WIDTH);
-    const after = widestGap(
-      inked,
-      end - FRAME_WIDTH,
-      Math.min(words[index + 1]?.start ?? inked.length, end + LETTER_REACH),
-    );
-    return { text, start: before.end, end: Math.max(after.start, before.end + FRAME_WIDTH) };
+  const words = splitAtSpaces(withoutLeaders(letters, inked.length));
+  const starts = words.map(([first]) => inkStartNear(inked, Math.min(columnOf(first), inked.length - FRAME_WIDTH)));
+  return words.map((word, index) => {
+    const start = starts[index];
+    const limit = Math.min(starts[index + 1] ?? inked.length, columnOf(word[word.length - 1]) + WIDEST_LETTER);
+    const end = Math.max(start + FRAME_WIDTH, inked.lastIndexOf(1, limit - 1) + 1);
+    return { text: spell(word.map(({ text }) => text)), start, end };
   });
+}
+
+function columnOf({ frame }: Letter): number {
+  return (frame + 0.5) * FRAME_WIDTH;
+}
+
+/** The end of the widest gap in the ink that ends near `column`, or `column` itself if none does. */
+function inkStartNear(inked: Uint8Array, column: number): number {
+  let start = column;
+  let widest = 0;
+  for (let edge = Math.max(1, column - MARK_ERROR); edge <= column + MARK_ERROR; edge++) {
+    if (!inked[edge] || inked[edge - 1]) continue;
+    const width = edge - inked.lastIndexOf(1, edge - 1);
+    if (width > widest) {
+      start = edge;
+      widest = width;
+    }
+  }
+  return start;
 }
 
 function splitAtSpaces(letters: Letter[]): Letter[][] {
@@ -54,19 +66,4 @@ function withoutLeaders(letters: Letter[], stripLength: number): Letter[] {
     }
   }
   return kept;
-}
-
-/** The longest run of columns without ink, or the middle of the range if it has none. */
-function widestGap(inked: Uint8Array, from: number, to: number): { start: number; end: number } {
-  let start = (from + to) / 2;
-  let end = start;
-  for (let column = from, runStart = from; column < to; column++) {
-    if (inked[column]) {
-      runStart = column + 1;
-    } else if (column + 1 - runStart > end - start) {
-      start = runStart;
-      end = column + 1;
-    }
-  }
-  return { start, end };
 }

@@ -1,8 +1,9 @@
-import { median } from '../geometry';
+import { median } from '../numbers';
 import { areLevel, type Piece, rowsOf, stacksOf } from './pieces';
 
 // In bodies.
 const NARROWEST_PROSE = 11;
+const NARROWEST_SPINE = 6;
 const SMALLEST_HEADLINE = 1.3;
 const LEAST_DROP_TO_FOOTER = 4;
 
@@ -11,15 +12,30 @@ export function columnsOf(rows: Piece[][]): Piece[][] | null {
   const body = median(rows.flat().map((piece) => piece.body));
   const isHeadline = (row: Piece[]): boolean => row.length === 1 && row[0].body > SMALLEST_HEADLINE * body;
   const first = rows.findIndex((row) => !isHeadline(row));
-  const lastDrop = rows[rows.length - 1][0].middle - rows[rows.length - 2][0].middle;
-  const end = lastDrop > LEAST_DROP_TO_FOOTER * body ? rows.length - 1 : rows.length;
+  const end = endsInFooter(rows, body) ? rows.length - 1 : rows.length;
 
   const stacks = stacksOf(rows.slice(first, end).flat());
   const prose = stacks.filter(isProse);
   if (prose.length < 2 || isTable(stacks, prose)) return null;
 
-  const cut = widestGapBetween(stacks, stacks.indexOf(prose[0]), stacks.indexOf(prose[1]));
+  // Numbers and labels between two columns go with the nearer one.
+  const from = stacks.indexOf(prose[0]);
+  const gutters = guttersOf(stacks.slice(from, stacks.indexOf(prose[1]) + 1));
+  const cut = from + gutters.indexOf(Math.max(...gutters)) + 1;
   return [rows.slice(0, first), stacks.slice(0, cut), stacks.slice(cut), rows.slice(end)].map((part) => part.flat());
+}
+
+/** A row well below the rest belongs to no column, unless the columns are the two pages of a spread. */
+function endsInFooter(rows: Piece[][], body: number): boolean {
+  const [above, last] = rows.slice(-2);
+  const isSpread = guttersOf(stacksOf(rows.flat())).some((gutter) => gutter > NARROWEST_SPINE * body);
+  return !isSpread && last[0].middle - above[0].middle > LEAST_DROP_TO_FOOTER * body;
+}
+
+function guttersOf(stacks: Piece[][]): number[] {
+  return stacks
+    .slice(1)
+    .map(([leftmost], index) => leftmost.left - Math.max(...stacks[index].map(({ right }) => right)));
 }
 
 function isProse(stack: Piece[]): boolean {
@@ -40,15 +56,4 @@ function isTable(stacks: Piece[][], prose: Piece[][]): boolean {
 function repeatsItself(pattern: boolean[]): boolean {
   const half = pattern.length / 2;
   return Number.isInteger(half) && pattern.slice(half).every((isWide, index) => isWide === pattern[index]);
-}
-
-/** Numbers and labels between two columns go with the nearer one. */
-function widestGapBetween(stacks: Piece[][], from: number, to: number): number {
-  const gapBefore = (index: number): number =>
-    stacks[index][0].left - Math.max(...stacks[index - 1].map(({ right }) => right));
-  let widest = to;
-  for (let index = from + 1; index < to; index++) {
-    if (gapBefore(index) > gapBefore(widest)) widest = index;
-  }
-  return widest;
 }

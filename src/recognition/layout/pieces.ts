@@ -1,4 +1,5 @@
-import { clamp, type Line, pointAlong, spanOf, sum } from '../geometry';
+import { type Line, pointAlong, spanOf } from '../geometry';
+import { clamp, sum } from '../numbers';
 
 /** A line once the page's tilt is taken out: a line of prose, a table's cell or a lone number. */
 export interface Piece extends Line {
