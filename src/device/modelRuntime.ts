@@ -1,0 +1,28 @@
+import { Asset } from 'expo-asset';
+import { InferenceSession, Tensor } from 'onnxruntime-react-native';
+
+import type { ModelName, Runtime } from '@/recognition/runtime';
+
+import { GreyPixels } from '../../modules/panna-native';
+
+const MODEL_ASSETS: Record<ModelName, number> = {
+  'line-finder': require('../../assets/models/line-finder.onnx'),
+  'line-reader': require('../../assets/models/line-reader.onnx'),
+};
+
+export const modelRuntime: Runtime = {
+  Tensor,
+
+  async loadModel(name, options) {
+    // In a release build this only unpacks the file from the app.
+    const { localUri } = await Asset.fromModule(MODEL_ASSETS[name]).downloadAsync();
+    if (!localUri) throw new Error(`The ${name} model is not in the app.`);
+    // By path, because loading from bytes drops the options.
+    return InferenceSession.create(decodeURIComponent(localUri.replace(/^file:\/\//, '')), options);
+  },
+
+  async decodeGrey(imageUri) {
+    const size = await GreyPixels.imageSize(imageUri);
+    return { ...size, pixels: await GreyPixels.decodeGrey(imageUri) };
+  },
+};
