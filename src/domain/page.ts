@@ -41,6 +41,17 @@ export interface Page extends PageSummary {
   text: string;
 }
 
+/** Asked before anything that reads an edited page again. */
+export const REPLACE_EDITS_QUESTION = {
+  title: 'Replace your edits?',
+  message: 'The page will be read again, and the new text will replace your corrections.',
+};
+
+/** Text pasted from a PDF can hold a NUL, at which SQLite would cut it short. */
+export function asStoredText(text: string): string {
+  return text.replaceAll('\0', '').normalize('NFC');
+}
+
 export function isWaiting({ ocrStatus }: PageSummary): boolean {
   return ocrStatus === 'queued' || ocrStatus === 'processing';
 }

@@ -1,5 +1,5 @@
 import { Problem } from './problem';
-import { formatDateAndTime } from './wording';
+import { countOf, formatDate, formatDateAndTime } from './wording';
 
 export const MOST_PAGES_PER_SESSION = 500;
 export const SESSION_FULL = `A session holds at most ${MOST_PAGES_PER_SESSION} pages`;
@@ -23,6 +23,10 @@ export interface Destination {
 
 export function roomIn(session: Pick<Session, 'pageCount'>): number {
   return MOST_PAGES_PER_SESSION - session.pageCount;
+}
+
+export function describeSession({ pageCount, updatedAt }: Session): string {
+  return `${countOf(pageCount, 'page')} · ${formatDate(updatedAt)}`;
 }
 
 function tidy(typed: string): string {

@@ -84,7 +84,7 @@ const MIGRATIONS = [
 export async function migrate(connection: SqlConnection): Promise<void> {
   const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   if (version > MIGRATIONS.length) {
-    throw new Problem('It was saved by a newer version of Panna. Update the app to open it.');
+    throw new Problem('It was saved by a newer version of Panna. Update the app to open it');
   }
   // Makes the file shrink after a deletion. It can be chosen only while the file is empty.
   if (version === 0) await connection.execAsync('PRAGMA auto_vacuum = FULL');

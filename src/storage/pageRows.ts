@@ -1,4 +1,4 @@
-import type { PageSummary } from '@/domain/page';
+import { asStoredText, type PageSummary } from '@/domain/page';
 import { fold } from '@/domain/search/fold';
 import type { PageKey } from '@/domain/store';
 
@@ -45,8 +45,7 @@ export async function updatePage(
 }
 
 export async function replaceText(transaction: Transaction, pageId: string, text: string): Promise<void> {
-  // SQLite's text functions stop at a NUL, which text pasted from a PDF can hold.
-  const stored = text.replaceAll('\0', '').normalize('NFC');
+  const stored = asStoredText(text);
   await transaction.run('DELETE FROM pageTexts WHERE pageId = ?', pageId);
   if (stored !== '') await transaction.run('INSERT INTO pageTexts VALUES (?, ?, ?)', pageId, fold(stored), stored);
 }

@@ -10,9 +10,14 @@ import { CAPTURES_FOLDER, type Resources } from './resources';
 
 const FROM_CAMERA = { source: 'camera', sourcePdfName: null, sourcePdfPage: null, sizeInPoints: null } as const;
 
+interface Pending {
+  paths: string[];
+  saving: { current: number; total: number } | null;
+}
+
 /** Scanned images that are in no session yet. They wait in app storage, named in capture order, and survive a kill. */
 export class Captures {
-  readonly pending = createStore<{ paths: string[] }>(() => ({ paths: [] }));
+  readonly pending = createStore<Pending>(() => ({ paths: [], saving: null }));
   private lastNumber = 0;
 
   constructor(private readonly resources: Resources) {}
@@ -46,21 +51,23 @@ export class Captures {
   }
 
   /** A damaged capture is dropped. Any other failure stops there, and that capture and the rest stay pending. */
-  saveTo(destination: Destination, onProgress: (handled: number) => void): Promise<SaveReport> {
-    return this.resources.system.keepAwakeWhile(async () => {
-      const report: SaveReport = { total: this.paths.length, saved: 0, unreadable: [], stoppedBy: null };
-      try {
-        for (const [index, path] of this.paths.entries()) {
-          if (await this.savePage(path, destination)) report.saved++;
-          else report.unreadable.push(index + 1);
-          this.pending.setState({ paths: this.paths.slice(1) });
-          onProgress(index + 1);
+  async saveTo(destination: Destination): Promise<SaveReport> {
+    const total = this.paths.length;
+    const report: SaveReport = { total, saved: 0, unreadable: [], stoppedBy: null };
+    this.pending.setState({ saving: { current: 1, total } });
+    try {
+      await this.resources.system.keepAwakeWhile(async () => {
+        for (let current = 1; current <= total; current++) {
+          if (await this.savePage(this.paths[0], destination)) report.saved++;
+          else report.unreadable.push(current);
+          this.pending.setState({ paths: this.paths.slice(1), saving: { current: current + 1, total } });
         }
-      } catch (error) {
-        report.stoppedBy = explain(error, "A page couldn't be saved");
-      }
-      return report;
-    });
+      });
+    } catch (error) {
+      report.stoppedBy = explain(error, "A page couldn't be saved");
+    }
+    this.pending.setState({ saving: null });
+    return report;
   }
 
   async discard(): Promise<void> {

@@ -29,14 +29,15 @@ export async function releaseFiles(resources: Resources, paths: string[]): Promi
   await removeUnwantedFiles(resources);
 }
 
-export function removeFromCache({ files }: Resources, path: string): Promise<void> {
-  return tidy(() => files.remove(files.cacheUri(path)));
+export function removeFromCache({ files }: Resources, uri: string): Promise<void> {
+  return tidy(() => files.remove(uri));
 }
 
 /** Shared exports wait until now, because the app that they went to may read them at any time. */
 export async function sweepAfterRestart(resources: Resources): Promise<void> {
   const { store, files } = resources;
-  for (const folder of [EXPORTS_FOLDER, ...files.scratchFolders]) await removeFromCache(resources, folder);
+  for (const folder of [EXPORTS_FOLDER, ...files.scratchFolders])
+    await removeFromCache(resources, files.cacheUri(folder));
   await tidy(() => store.looseFiles.releaseAll());
   await removeUnwantedFiles(resources);
 }

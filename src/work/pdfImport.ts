@@ -1,14 +1,15 @@
 import type { Language } from '@/domain/language';
 import type { PageRange } from '@/domain/pageNumbers';
-import { explain, Problem } from '@/domain/problem';
+import { explain } from '@/domain/problem';
 import { renderSize } from '@/domain/renderSize';
 import type { PickedFile } from '@/domain/services';
 import type { Destination } from '@/domain/session';
 
+import { removeFromCache } from './housekeeping';
 import { STORED_IMAGE, withNewImage } from './pageImages';
 import type { Resources } from './resources';
 
-const CANNOT_OPEN = "This PDF can't be opened.";
+const CANCELLED = 'Import cancelled';
 
 export interface OpenPdf extends PickedFile {
   pageCount: number;
@@ -27,12 +28,17 @@ export interface ImportReport {
   stoppedBy: string | null;
 }
 
-/** Removes the picker's copy if it is locked, damaged, empty or no PDF. */
-export async function openPdf({ pdfRenderer, files }: Resources, file: PickedFile): Promise<OpenPdf> {
-  const pageCount = await pdfRenderer.pageCount(file.uri).catch(() => 0);
+/** Removes the picker's copy. */
+export function closePdf(resources: Resources, file: PickedFile): Promise<void> {
+  return removeFromCache(resources, file.uri);
+}
+
+/** Gives null for a file that is locked, damaged, empty or no PDF. */
+export async function openPdf(resources: Resources, file: PickedFile): Promise<OpenPdf | null> {
+  const pageCount = await resources.pdfRenderer.pageCount(file.uri).catch(() => 0);
   if (pageCount > 0) return { ...file, pageCount };
-  await files.remove(file.uri);
-  throw new Problem(CANNOT_OPEN);
+  await closePdf(resources, file);
+  return null;
 }
 
 async function importPage(resources: Resources, request: ImportRequest, pageNumber: number): Promise<void> {
@@ -60,11 +66,14 @@ export function importPdf(
   return resources.system.keepAwakeWhile(async () => {
     let imported = 0;
     for (let pageNumber = request.range.from; pageNumber <= request.range.to; pageNumber++) {
-      if (signal.aborted) return { imported, stoppedBy: 'Import cancelled' };
+      if (signal.aborted) return { imported, stoppedBy: CANCELLED };
       try {
         await importPage(resources, request, pageNumber);
       } catch (error) {
-        return { imported, stoppedBy: explain(error, `Page ${pageNumber} couldn't be imported`) };
+        return {
+          imported,
+          stoppedBy: signal.aborted ? CANCELLED : explain(error, `Page ${pageNumber} couldn't be imported`),
+        };
       }
       onProgress(++imported);
     }

@@ -7,6 +7,7 @@ import type { ExportFormat } from '@/domain/services';
 import type { Session } from '@/domain/session';
 
 import { removeFromCache } from '../housekeeping';
+import { checkImage } from '../pageImages';
 import { EXPORTS_FOLDER, type Resources } from '../resources';
 import { writeExport } from './writeExport';
 
@@ -30,8 +31,15 @@ export class Exporter {
 
   constructor(private readonly resources: Resources) {}
 
-  /** Returns the file's name, or null if the export was cancelled or failed. */
-  async run(session: Session, format: ExportFormat, destination: ExportDestination): Promise<string | null> {
+  /** Forgets the last job and marks pages that have lost their image, so that the user can be told beforehand. */
+  async prepare(session: Session): Promise<void> {
+    this.job.setState(null);
+    for (const page of await this.resources.store.pages.list(session.id)) await checkImage(this.resources, page);
+  }
+
+  /** Returns false if the export was cancelled or failed. */
+  async run(session: Session, format: ExportFormat, destination: ExportDestination): Promise<boolean> {
+    if (this.job.getState()?.state === 'running') return false;
     const { files, pickers, sharing, system } = this.resources;
     const workFolder = `${EXPORTS_FOLDER}/${system.newId()}`;
     this.isCancelled = false;
@@ -45,24 +53,20 @@ export class Exporter {
         await this.write(session, format, uri, files.cacheUri(`${workFolder}/page.jpg`));
         await folder?.copyIn(uri);
       });
-      if (folder) await removeFromCache(this.resources, workFolder);
+      if (folder) await removeFromCache(this.resources, files.cacheUri(workFolder));
       else await sharing.shareFile(uri, format);
       this.job.setState({ state: 'done' });
-      return name;
+      return true;
     } catch (error) {
-      await removeFromCache(this.resources, workFolder);
-      if (error instanceof Cancelled) this.clear();
+      await removeFromCache(this.resources, files.cacheUri(workFolder));
+      if (error instanceof Cancelled) this.job.setState(null);
       else this.job.setState({ state: 'failed', failure: explain(error, "The export couldn't be finished") });
-      return null;
+      return false;
     }
   }
 
   cancel(): void {
     this.isCancelled = true;
-  }
-
-  clear(): void {
-    this.job.setState(null);
   }
 
   private async write(session: Session, format: ExportFormat, uri: string, scratchUri: string): Promise<void> {
