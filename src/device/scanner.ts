@@ -24,7 +24,7 @@ export const scanner: Scanner = {
     const fromCamera = filesIn(new Directory(Paths.cache, 'ImagePicker'));
     const found = [...fromAndroidScanner, ...fromIosScanner, ...fromCamera];
 
-    // Android's camera is handed an empty file to fill, which stays behind when the user cancels.
+    // Android's camera is handed an empty file to fill, which stays behind if the app is killed meanwhile.
     const empty = found.filter((file) => file.size === 0);
     empty.forEach((file) => file.delete());
     return found
