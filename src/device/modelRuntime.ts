@@ -3,11 +3,13 @@ import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import type { ModelName, Runtime } from '@/recognition/runtime';
 
+import lineFinder from '../../assets/models/line-finder.onnx';
+import lineReader from '../../assets/models/line-reader.onnx';
 import { GreyPixels } from '../../modules/panna-native';
 
 const MODEL_ASSETS: Record<ModelName, number> = {
-  'line-finder': require('../../assets/models/line-finder.onnx'),
-  'line-reader': require('../../assets/models/line-reader.onnx'),
+  'line-finder': lineFinder,
+  'line-reader': lineReader,
 };
 
 export const modelRuntime: Runtime = {
