@@ -2,7 +2,7 @@ import { diffArrays } from 'diff';
 
 import { linesOf, type TextBlock } from '@/domain/recognition';
 
-import { layerWords, letterCount } from './layerWords';
+import { layerLines, letterCount } from './layerText';
 
 /** Past this many changed words, finding the smallest edit takes seconds on a phone. */
 const LONGEST_EDIT = 600;
@@ -24,9 +24,9 @@ function spread(words: string[], box: Omit<TextBlock, 'text'>): TextBlock[] {
 }
 
 /** For text that the user typed rather than corrected: plain lines from the top left. */
-function layOutPlainly(text: string): TextBlock[] {
+function layOutPlainly(typedLines: string[][]): TextBlock[] {
   const lines: string[][] = [];
-  for (const words of text.split('\n').map(layerWords)) {
+  for (const words of typedLines) {
     for (let start = 0; start < words.length; start += WORDS_PER_PLAIN_LINE) {
       lines.push(words.slice(start, start + WORDS_PER_PLAIN_LINE));
     }
@@ -39,42 +39,44 @@ function layOutPlainly(text: string): TextBlock[] {
   });
 }
 
+/** A stretch of recognised words, and how many words now stand in its place. */
 interface Run {
   blockCount: number;
-  words: string[];
+  wordCount: number;
 }
 
-/** Pairs stretches of recognised words with the words that now stand in their place. */
 function alignedRuns(recognised: string[], words: string[]): Run[] {
   const changes = diffArrays(recognised, words, { maxEditLength: LONGEST_EDIT });
-  if (!changes) return [{ blockCount: recognised.length, words }];
+  if (!changes) return [{ blockCount: recognised.length, wordCount: words.length }];
   const runs: Run[] = [];
-  let edit: Run = { blockCount: 0, words: [] };
-  for (const { added, removed, value } of changes) {
-    if (added) edit.words.push(...value);
-    else if (removed) edit.blockCount += value.length;
+  let edit: Run = { blockCount: 0, wordCount: 0 };
+  for (const { added, removed, count } of changes) {
+    if (added) edit.wordCount += count;
+    else if (removed) edit.blockCount += count;
     else {
-      runs.push(edit, { blockCount: value.length, words: value });
-      edit = { blockCount: 0, words: [] };
+      runs.push(edit, { blockCount: count, wordCount: count });
+      edit = { blockCount: 0, wordCount: 0 };
     }
   }
   return [...runs, edit];
 }
 
-function wordsByBlock(blocks: TextBlock[], words: string[]): Map<TextBlock, string[]> {
+function wordsByBlock(blocks: TextBlock[], lines: string[][]): Map<TextBlock, string[]> {
+  const words = lines.flat();
+  const lineOfWord = lines.flatMap((line, number) => line.map(() => number));
+  const recognised = blocks.map((block) => block.text);
   const held = new Map<TextBlock, string[]>(blocks.map((block) => [block, []]));
-  let next = 0;
-  for (const run of alignedRuns(
-    blocks.map((block) => block.text),
-    words,
-  )) {
-    // Inserted words have no box of their own, so they share the previous word's, or the next word's at a line's start.
-    const startsLine = next < blocks.length && blocks[next].line !== blocks[next - 1]?.line;
-    const first = run.blockCount > 0 || startsLine ? next : next - 1;
-    run.words.forEach((word, index) => {
-      held.get(blocks[first + Math.floor((index * run.blockCount) / run.words.length)])?.push(word);
-    });
-    next += run.blockCount;
+  let firstBlock = 0;
+  let firstWord = 0;
+  for (const { blockCount, wordCount } of alignedRuns(recognised, words)) {
+    for (let step = 0; step < wordCount; step++) {
+      // An inserted word has no box of its own. It shares the previous word's, or the next word's if it starts a line.
+      const followsOn = lineOfWord[firstWord + step] === lineOfWord[firstWord - 1] || firstBlock === blocks.length;
+      const offset = blockCount === 0 && followsOn ? -1 : Math.floor((step * blockCount) / wordCount);
+      held.get(blocks[firstBlock + offset])?.push(words[firstWord + step]);
+    }
+    firstBlock += blockCount;
+    firstWord += wordCount;
   }
   return held;
 }
@@ -87,10 +89,10 @@ function boxAround(line: TextBlock[]): Omit<TextBlock, 'text'> {
 
 /** One block for each word of the page's text as it now stands, on the box of the word that it corrects. */
 export function correctedBlocks(recognised: TextBlock[], text: string): TextBlock[] {
-  const words = layerWords(text);
-  if (words.length > 2 * recognised.length) return layOutPlainly(text);
+  const lines = layerLines(text);
+  if (lines.flat().length > 2 * recognised.length) return layOutPlainly(lines);
 
-  const held = wordsByBlock(recognised, words);
+  const held = wordsByBlock(recognised, lines);
   const wordsIn = (block: TextBlock): string[] => held.get(block) ?? [];
   return linesOf(recognised).flatMap((line) => {
     const isCrowded = line.some((block) => wordsIn(block).join(' ').length > 2 * block.text.length + 2);

@@ -1,7 +1,7 @@
 import { linesOf, type TextBlock } from '@/domain/recognition';
 
 import { ASCENT, DESCENT, UNITS_PER_EM } from './fontProgram';
-import { letterCount } from './layerWords';
+import { letterCount } from './layerText';
 import type { Rectangle } from './pageLayout';
 
 // A PDF has no words or lines: each reader guesses them from distances. These shares of the font size keep all the
