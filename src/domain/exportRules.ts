@@ -1,5 +1,5 @@
 import { IMAGE_MISSING, isWaiting, type PageSummary } from './page';
-import { countOf, namePages } from './wording';
+import { countOf, nameAll } from './wording';
 
 /** Why these pages cannot be exported yet, if they cannot. */
 export function exportObstacle(pages: PageSummary[]): string | null {
@@ -17,7 +17,9 @@ export function pdfShortfalls(pages: PageSummary[]): string[] {
     else if (ocrStatus === 'failed' || !hasText) imageOnly.push(position + 1);
   }
   const shortfalls: string[] = [];
-  if (imageOnly.length > 0) shortfalls.push(`${namePages(imageOnly)} will be image only, with no text to search.`);
-  if (lost.length > 0) shortfalls.push(`${namePages(lost)} will be blank, with only searchable text: image missing.`);
+  if (imageOnly.length > 0)
+    shortfalls.push(`${nameAll('Page', imageOnly)} will be image only, with no text to search.`);
+  if (lost.length > 0)
+    shortfalls.push(`${nameAll('Page', lost)}: image missing. The PDF gets a blank page there, with any text it had.`);
   return shortfalls;
 }

@@ -4,9 +4,11 @@ export class Problem extends Error {}
 export const STORAGE_FULL = 'Storage full';
 
 /** How Android, iOS and SQLite each say it. None of them gives a code that reaches JavaScript. */
-const OUT_OF_SPACE = /ENOSPC|no space left|out of space|enough space|disk is full/i;
+export function isOutOfSpace(error: unknown): boolean {
+  return /ENOSPC|no space left|out of space|enough space|disk is full/i.test(String(error));
+}
 
-export function explain(error: unknown, fallback: string): string {
+export function explain<Fallback>(error: unknown, fallback: Fallback): string | Fallback {
   if (error instanceof Problem) return error.message;
-  return OUT_OF_SPACE.test(String(error)) ? STORAGE_FULL : fallback;
+  return isOutOfSpace(error) ? STORAGE_FULL : fallback;
 }

@@ -16,13 +16,17 @@ export function formatBytes(bytes: number): string {
   return `${Math.round(bytes / 1e3)} KB`;
 }
 
+function inNumber(noun: string, count: number): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** "1 page", "3 pages". */
 export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count} ${inNumber(noun, count)}`;
 }
 
 /** "Page 4", "Pages 1–3, 7". The numbers must be in rising order. */
-export function namePages(numbers: number[]): string {
+export function nameAll(noun: string, numbers: number[]): string {
   const runs: { first: number; last: number }[] = [];
   for (const number of numbers) {
     const run = runs.at(-1);
@@ -30,5 +34,5 @@ export function namePages(numbers: number[]): string {
     else runs.push({ first: number, last: number });
   }
   const list = runs.map(({ first, last }) => (first === last ? `${first}` : `${first}–${last}`)).join(', ');
-  return `${numbers.length === 1 ? 'Page' : 'Pages'} ${list}`;
+  return `${inNumber(noun, numbers.length)} ${list}`;
 }

@@ -14,8 +14,6 @@ export interface Transaction {
   /** Returns how many rows changed. */
   run(sql: string, ...values: SqlValue[]): Promise<number>;
   first<Row>(sql: string, ...values: SqlValue[]): Promise<Row | null>;
-  /** Runs several statements that take no values. */
-  script(sql: string): Promise<void>;
   /** Tells listeners, once the transaction has committed. */
   announce(change: Change): void;
 }
@@ -42,6 +40,11 @@ export class Database {
     return result;
   }
 
+  /** For statements that cannot run inside a transaction. */
+  script(sql: string): Promise<void> {
+    return this.inTurn(() => this.connection.execAsync(sql));
+  }
+
   subscribe(listener: (change: Change) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -64,7 +67,6 @@ export class Database {
         run: async (sql, ...values) => (await connection.runAsync(sql, values)).changes,
         first: async <Row>(sql: string, ...values: SqlValue[]) =>
           (await connection.getAllAsync<Row>(sql, values))[0] ?? null,
-        script: (sql) => connection.execAsync(sql),
         announce: (change) => changes.push(change),
       });
       await connection.execAsync('COMMIT');

@@ -78,6 +78,12 @@ const MIGRATIONS = [
   CREATE TRIGGER pageLeavesFiles AFTER DELETE ON pages BEGIN
     INSERT INTO looseFiles VALUES (old.imagePath, TRUE), (old.thumbnailPath, TRUE);
   END;
+
+  -- Has a row from the deletion of a page until the file is next rebuilt.
+  CREATE TABLE rebuildWanted (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT;
+  CREATE TRIGGER pageLeavesRemnants AFTER DELETE ON pages BEGIN
+    INSERT INTO rebuildWanted VALUES (1) ON CONFLICT DO NOTHING;
+  END;
   `,
 ];
 

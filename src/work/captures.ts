@@ -8,7 +8,7 @@ import type { Destination } from '@/domain/session';
 import { STORED_IMAGE, withNewImage } from './pageImages';
 import { CAPTURES_FOLDER, type Resources } from './resources';
 
-const FROM_CAMERA = { source: 'camera', sourcePdfName: null, sourcePdfPage: null, sizeInPoints: null } as const;
+export const FROM_CAMERA = { source: 'camera', sourcePdfName: null, sourcePdfPage: null, sizeInPoints: null } as const;
 
 interface Pending {
   paths: string[];
@@ -50,22 +50,25 @@ export class Captures {
     return failures;
   }
 
-  /** A damaged capture is dropped. Any other failure stops there, and that capture and the rest stay pending. */
+  /** A bad capture costs only its own page. A full disk or session stops there, and the rest stay pending. */
   async saveTo(destination: Destination): Promise<SaveReport> {
-    const total = this.paths.length;
-    const report: SaveReport = { total, saved: 0, unreadable: [], stoppedBy: null };
-    this.pending.setState({ saving: { current: 1, total } });
-    try {
-      await this.resources.system.keepAwakeWhile(async () => {
-        for (let current = 1; current <= total; current++) {
-          if (await this.savePage(this.paths[0], destination)) report.saved++;
+    const { paths } = this;
+    const report: SaveReport = { total: paths.length, saved: 0, unreadable: [], failed: [], stoppedBy: null };
+    this.pending.setState({ saving: { current: 1, total: paths.length } });
+    await this.resources.system.keepAwakeWhile(async () => {
+      for (let current = 1; current <= paths.length && !report.stoppedBy; current++) {
+        this.pending.setState({ saving: { current, total: paths.length } });
+        const path = paths[current - 1];
+        try {
+          if (await this.savePage(path, destination)) report.saved++;
           else report.unreadable.push(current);
-          this.pending.setState({ paths: this.paths.slice(1), saving: { current: current + 1, total } });
+          this.pending.setState({ paths: this.paths.filter((other) => other !== path) });
+        } catch (error) {
+          report.stoppedBy = explain(error, null);
+          if (!report.stoppedBy) report.failed.push(current);
         }
-      });
-    } catch (error) {
-      report.stoppedBy = explain(error, "A page couldn't be saved");
-    }
+      }
+    });
     this.pending.setState({ saving: null });
     return report;
   }

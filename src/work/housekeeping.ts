@@ -8,7 +8,7 @@ async function tidy(work: () => Promise<void>): Promise<void> {
   try {
     await work();
   } catch (error) {
-    console.warn('Unused files are left until the next start.', error);
+    console.warn('Tidying is left until the next start.', error);
   }
 }
 
@@ -29,6 +29,10 @@ export async function releaseFiles(resources: Resources, paths: string[]): Promi
   await removeUnwantedFiles(resources);
 }
 
+export function eraseRemnants({ store }: Resources): Promise<void> {
+  return tidy(() => store.eraseRemnants());
+}
+
 export function removeFromCache({ files }: Resources, uri: string): Promise<void> {
   return tidy(() => files.remove(uri));
 }
@@ -40,6 +44,7 @@ export async function sweepAfterRestart(resources: Resources): Promise<void> {
     await removeFromCache(resources, files.cacheUri(folder));
   await tidy(() => store.looseFiles.releaseAll());
   await removeUnwantedFiles(resources);
+  await eraseRemnants(resources);
 }
 
 export async function storageUsed({ store, files }: Resources): Promise<number> {

@@ -3,15 +3,17 @@ import { Problem } from '@/domain/problem';
 import type { QuarterTurns } from '@/domain/recognition';
 import type { PageKey } from '@/domain/store';
 
-import { removeUnwantedFiles } from './housekeeping';
+import { eraseRemnants, removeUnwantedFiles } from './housekeeping';
 import { checkImage, withTurnedImage } from './pageImages';
 import type { Resources } from './resources';
 
 export async function deleteSession(resources: Resources, sessionId: string): Promise<void> {
   await resources.store.sessions.remove(sessionId);
   await removeUnwantedFiles(resources);
+  await eraseRemnants(resources);
 }
 
+/** Remnants wait for the next start: pages go several in a row, and each rewrite would hold up a large library. */
 export async function deletePage(resources: Resources, page: PageKey): Promise<void> {
   await resources.store.pages.remove(page);
   await removeUnwantedFiles(resources);

@@ -37,7 +37,7 @@ export function SessionChooser({ firstChoice, close }: Props): ReactNode {
   function saveTo(destination: Destination): void {
     if (captures.pending.getState().saving) return;
     void captures.saveTo(destination).then((report) => {
-      if (report.stoppedBy) setShortfall(report);
+      if (captures.paths.length > 0) setShortfall(report);
       else close({ sessionId: destination.sessionId, report });
     });
   }

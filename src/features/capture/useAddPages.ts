@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
+import { isOutOfSpace } from '@/domain/problem';
 import { countOf } from '@/domain/wording';
 import { useDialogs } from '@/ui/sheets/useDialogs';
 import { useToasts } from '@/ui/Toast';
@@ -50,7 +51,8 @@ export function useAddPages({ sessionId, importPdf }: Options): { scan(): void; 
   async function scanOrOfferPhotos(): Promise<void> {
     try {
       await keepFrom(scanner.scan);
-    } catch {
+    } catch (error) {
+      if (isOutOfSpace(error)) throw error;
       const wantsPhoto = await confirm({
         title: "The scanner didn't open",
         message:

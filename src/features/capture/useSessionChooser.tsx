@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
+import { create } from 'zustand';
 
 import { describeSave } from '@/domain/saveReport';
 import { useOpenSheet } from '@/ui/sheets/SheetProvider';
@@ -7,6 +8,9 @@ import { useDialogs } from '@/ui/sheets/useDialogs';
 import { useToasts } from '@/ui/Toast';
 
 import { SessionChooser, type Saved } from './SessionChooser';
+
+/** Whether the chooser was last closed without saving. */
+export const useIsPutOff = create(() => false);
 
 interface Options {
   /** The session on screen, if any. */
@@ -24,8 +28,9 @@ export function useSessionChooser(): (options?: Options) => Promise<void> {
   return useCallback(
     async ({ openSessionId, savesAtOnce }: Options = {}) => {
       const firstChoice = savesAtOnce ? openSessionId : undefined;
+      useIsPutOff.setState(false);
       const saved = await openSheet<Saved>((close) => <SessionChooser firstChoice={firstChoice} close={close} />);
-      if (!saved) return;
+      if (!saved) return useIsPutOff.setState(true);
       const { sessionId, report } = saved;
       if (report.saved > 0 && sessionId !== openSessionId) router.push(`/session/${sessionId}`);
       if (report.saved === report.total) toasts.show(describeSave(report));
