@@ -18,5 +18,14 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 }
 
 export default function Layout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColours().canvas } }} />;
+  // A back swipe from anywhere but the edge would compete with dragging a zoomed page.
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: useColours().canvas },
+      }}
+    />
+  );
 }

@@ -15,12 +15,8 @@ export default function LibraryRoute(): ReactNode {
       onNew={showChoices}
       onScan={scan}
       onImport={importPdf}
-      notices={
-        <>
-          <UnsavedCaptures />
-          <ReadingStatus />
-        </>
-      }
+      notice={<UnsavedCaptures />}
+      readingStatus={<ReadingStatus />}
       renderSearch={(query) => <SearchResults query={query} />}
     />
   );

@@ -68,6 +68,9 @@ dialog .samples button {
 dialog .samples img {
   display: block;
   width: 100%;
+  aspect-ratio: 5 / 4;
+  object-fit: cover;
+  object-position: top;
   margin-bottom: 4px;
   border-radius: 8px;
 }

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useColours } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A bare input in the Devanagari font. Whatever holds it draws the frame. */
 export function Input({ style, ...props }: TextInputProps): ReactNode {
@@ -46,9 +47,10 @@ export function Field({ label, error, grows, ...props }: Props): ReactNode {
 }
 
 export function FieldError({ error }: Pick<Props, 'error'>): ReactNode {
+  useAnnouncement(error);
   if (!error) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="problem">
+    <Text role="alert" variant="caption" tone="problem">
       {error}
     </Text>
   );

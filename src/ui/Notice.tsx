@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { PINNED_TEXT_SCALE, Text } from './Text';
 import { radius, space, useColours } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { tint: 'info', caution: 'alert-triangle', problem: 'alert-circle' } as const;
 
@@ -16,17 +17,11 @@ interface Props {
 
 export function Notice({ tone, message, action }: Props): ReactNode {
   const backgroundColor = useColours()[tone].fill;
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon name={ICONS[tone]} size="small" tone={tone} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        tone={tone}
-        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        style={styles.message}
-      >
+      <Text role="alert" variant="caption" tone={tone} maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.message}>
         {message}
       </Text>
       {action && (

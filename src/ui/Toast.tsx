@@ -1,10 +1,11 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const MILLISECONDS_SHOWN = { good: 2600, problem: 6000 };
 
@@ -53,9 +54,9 @@ export function ToastProvider({ explain, children }: Props): ReactNode {
     [explain],
   );
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), MILLISECONDS_SHOWN[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);

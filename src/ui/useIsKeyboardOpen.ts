@@ -1,14 +1,14 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribe(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+// iOS makes room when it sends the "will" events. Android sends only the "did" ones.
+const EVENTS = ['keyboardWillShow', 'keyboardDidShow', 'keyboardWillHide', 'keyboardDidHide'] as const;
 
 export function useIsKeyboardOpen(): boolean {
-  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+  const [isOpen, setIsOpen] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const subscriptions = EVENTS.map((event) => Keyboard.addListener(event, () => setIsOpen(event.endsWith('Show'))));
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isOpen;
 }

@@ -21,7 +21,8 @@ interface Props {
   onScan(): void;
   onImport(): void;
   /** Shown under the search bar. */
-  notices: ReactNode;
+  notice: ReactNode;
+  readingStatus: ReactNode;
   renderSearch(query: string): ReactNode;
 }
 
@@ -45,7 +46,7 @@ function Sessions({
   return <CardList data={sessions} renderItem={({ item }) => <SessionCard {...item} />} />;
 }
 
-export function LibraryScreen({ onNew, notices, renderSearch, ...actions }: Props): ReactNode {
+export function LibraryScreen({ onNew, notice, readingStatus, renderSearch, ...actions }: Props): ReactNode {
   const sessions = useSessions();
   const [query, setQuery] = useState('');
   const isEmpty = sessions?.length === 0;
@@ -65,12 +66,12 @@ export function LibraryScreen({ onNew, notices, renderSearch, ...actions }: Prop
       </View>
       <View style={styles.tools}>
         <SearchBar query={query} onChange={setQuery} />
-        {notices}
+        {notice}
       </View>
       {foldQuery(query) === '' ? (
         <>
           <Sessions sessions={sessions} {...actions} />
-          <ActionBar>
+          <ActionBar status={readingStatus}>
             <Button grows kind={isEmpty ? 'secondary' : 'primary'} icon="plus" label="New" onPress={onNew} />
           </ActionBar>
         </>

@@ -7,6 +7,7 @@ import { CardList } from '@/ui/CardList';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { space, useColours } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useStored, type StoreQuery } from '@/work/useStored';
 
 import { ResultCard } from './ResultCard';
@@ -29,6 +30,16 @@ function resultsFor({ query, limit }: Request): StoreQuery<Request & { hits: Sea
   };
 }
 
+function Count({ pages, hasMore }: { pages: number; hasMore: boolean }): ReactNode {
+  const sentence = `Found on ${hasMore ? 'more than ' : ''}${countOf(pages, 'page')}`;
+  useAnnouncement(sentence);
+  return (
+    <Text variant="caption" tone="muted">
+      {sentence}
+    </Text>
+  );
+}
+
 export function SearchResults({ query }: { query: string }): ReactNode {
   const colours = useColours();
   const [request, setRequest] = useState<Request>({ query: '', limit: FIRST_RESULTS });
@@ -40,7 +51,9 @@ export function SearchResults({ query }: { query: string }): ReactNode {
   }, [query]);
 
   if (!results?.query)
-    return <ActivityIndicator aria-label="Searching" color={colours.accent.fill} style={styles.spinner} />;
+    return (
+      <ActivityIndicator accessible accessibilityLabel="Searching" color={colours.accent.fill} style={styles.spinner} />
+    );
   const { hits, hasMore, limit } = results;
   if (hits.length === 0)
     return <EmptyState icon="search" title="No matches" message="Try a shorter word, or another spelling." />;
@@ -51,11 +64,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       data={hits}
       keyExtractor={(hit) => hit.pageId}
       renderItem={({ item }) => <ResultCard {...item} query={results.query} />}
-      ListHeaderComponent={
-        <Text aria-live="polite" variant="caption" tone="muted">
-          {`Found on ${hasMore ? 'more than ' : ''}${countOf(hits.length, 'page')}`}
-        </Text>
-      }
+      ListHeaderComponent={<Count pages={hits.length} hasMore={hasMore} />}
       onEndReached={() => {
         // Doubling keeps the whole cost of scrolling to the end within twice that of one full search.
         if (hasMore && results.query === query) setRequest({ query, limit: 2 * limit });

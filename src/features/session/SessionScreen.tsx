@@ -41,16 +41,15 @@ export function SessionScreen({ sessionId, readingStatus, onAddPages, onExport }
   return (
     <Screen>
       <Header title={session.title} isUserTitle detail={countOf(pages.length, 'page')} />
-      <View style={styles.notices}>
-        {pages.some(isWaiting) && readingStatus}
-        {failed.length > 0 && (
+      {failed.length > 0 && (
+        <View style={styles.notice}>
           <Notice
             tone="problem"
             message={`${countOf(failed.length, 'page')} failed.`}
             action={{ label: 'Retry', onPress: retry }}
           />
-        )}
-      </View>
+        </View>
+      )}
       {pages.length === 0 ? (
         <EmptyState icon="file" title="No pages" message="Add pages by scanning them or importing a PDF." />
       ) : (
@@ -62,7 +61,7 @@ export function SessionScreen({ sessionId, readingStatus, onAddPages, onExport }
           renderItem={({ item }) => <PageTile page={item} pageCount={pages.length} />}
         />
       )}
-      <ActionBar>
+      <ActionBar status={pages.some(isWaiting) && readingStatus}>
         <Button
           grows
           kind={pages.length === 0 ? 'primary' : 'secondary'}
@@ -77,6 +76,6 @@ export function SessionScreen({ sessionId, readingStatus, onAddPages, onExport }
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: space.gutter, paddingBottom: space.tiny, gap: space.small },
+  notice: { paddingHorizontal: space.gutter, paddingBottom: space.tiny },
   grid: { padding: space.medium, paddingTop: space.tiny },
 });
