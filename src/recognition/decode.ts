@@ -10,7 +10,7 @@ export interface Letter {
   confidence: number;
 }
 
-/** One way to read the frames so far. Its weight sums every alignment that spells the same tokens. */
+/** One way to read the frames so far, as its last token and the reading before that. */
 interface Reading {
   before: Reading | null;
   token: number;
@@ -20,20 +20,28 @@ interface Reading {
   context: number;
   /** What the letter odds make of its last token. */
   favour: number;
-  longer: Map<number, Reading> | null;
+  /** The readings made from it so far, so that equal readings are one object. */
+  longer: Reading[];
 }
 
+/** The summed probability of every alignment that spells a reading, by what the last frame held. */
 interface Weights {
   reading: Reading;
   endingInBlank: number;
   endingInToken: number;
 }
 
+interface Sighting {
+  token: number;
+  chance: number;
+  frame: number;
+}
+
 const BLANK = 0;
 const SPACE = alphabet.indexOf(' ');
 const TOKEN_KINDS = alphabet.map(kindOf);
 
-const MOST_READINGS = 6;
+const MOST_READINGS = 5;
 const LEAST_SHARE_OF_BEST = 0.002;
 /** A token that the reader finds less likely than 1 in 400 is never chosen, however well it would spell. */
 const HIGHEST_COST = 6;
@@ -43,9 +51,8 @@ const USUAL_SURPRISE = 3.5;
 const MOST_SURPRISE = 10;
 
 /** The likeliest well-formed reading of a strip, by CTC prefix beam search. */
-export function decode(strip: Omit<Strip, 'inked'>, odds: LetterOdds): Letter[] {
-  const { tokens, costs, choices } = strip;
-  const start: Reading = {
+export function decode({ tokens, costs, choices }: Omit<Strip, 'inked'>, odds: LetterOdds): Letter[] {
+  const nothing: Reading = {
     before: null,
     token: BLANK,
     frame: 0,
@@ -53,37 +60,42 @@ export function decode(strip: Omit<Strip, 'inked'>, odds: LetterOdds): Letter[] 
     phase: 'whole',
     context: SPACE,
     favour: 1,
-    longer: null,
+    longer: [],
   };
-  let beam: Weights[] = [{ reading: start, endingInBlank: 1, endingInToken: 0 }];
+  let beam: Weights[] = [{ reading: nothing, endingInBlank: 1, endingInToken: 0 }];
 
-  for (let first = 0; first < tokens.length; first += choices) {
-    if (tokens[first] === BLANK && costs[first + 1] > HIGHEST_COST) {
-      beam.forEach(passBlank);
-      continue;
-    }
+  for (let frame = 0, first = 0; first < tokens.length; frame++, first += choices) {
     const next: Weights[] = [];
-    for (let choice = first; choice < first + choices && costs[choice] <= HIGHEST_COST; choice++) {
-      const token = tokens[choice];
-      const chance = Math.exp(-costs[choice]);
-      beam.forEach(({ reading, endingInBlank, endingInToken }) => {
-        if (token === BLANK) return add(next, reading, (endingInBlank + endingInToken) * chance, 0);
-        const repeats = token === reading.token;
-        if (repeats) add(next, reading, 0, endingInToken * chance);
-        const longer = extend(reading, token, odds);
-        if (!longer) return;
-        add(next, longer, 0, (endingInBlank + (repeats ? 0 : endingInToken)) * chance * longer.favour);
-        const seen = repeats && endingInToken > endingInBlank ? reading : longer;
-        if (chance > seen.confidence) {
-          seen.confidence = chance;
-          seen.frame = first / choices;
-        }
-      });
+    const isSurelyBlank = tokens[first] === BLANK && costs[first + 1] > HIGHEST_COST;
+    for (let choice = first; !isSurelyBlank && choice < first + choices && costs[choice] <= HIGHEST_COST; choice++) {
+      const sighting = { token: tokens[choice], chance: Math.exp(-costs[choice]), frame };
+      for (let rank = 0; rank < beam.length; rank++) follow(beam[rank], sighting, next, odds);
     }
     if (next.length > 0) beam = strongest(next);
     else beam.forEach(passBlank);
   }
   return lettersOf((beam.find(({ reading }) => reading.phase !== 'onlyI') ?? beam[0]).reading);
+}
+
+/** Adds to `next` what a reading becomes if the frame holds this token. */
+function follow(from: Weights, { token, chance, frame }: Sighting, next: Weights[], odds: LetterOdds): void {
+  const { reading, endingInBlank, endingInToken } = from;
+  const weight = (endingInBlank + endingInToken) * chance;
+  if (weight < LEAST_SHARE_OF_BEST) return;
+  if (token === BLANK) return add(next, reading, weight, 0);
+
+  // The same token again is a new letter only after a blank.
+  const repeats = token === reading.token;
+  if (repeats) add(next, reading, 0, endingInToken * chance);
+  const asNewLetter = repeats ? endingInBlank * chance : weight;
+  const longer = asNewLetter >= LEAST_SHARE_OF_BEST ? extend(reading, token, odds) : null;
+  if (longer) add(next, longer, 0, asNewLetter * longer.favour);
+
+  const seen = repeats && endingInToken > endingInBlank ? reading : longer;
+  if (seen && chance > seen.confidence) {
+    seen.confidence = chance;
+    seen.frame = frame;
+  }
 }
 
 function passBlank(weights: Weights): void {
@@ -106,14 +118,13 @@ function add(beam: Weights[], reading: Reading, endingInBlank: number, endingInT
 function extend(before: Reading, token: number, odds: LetterOdds): Reading | null {
   const phase = NEXT_PHASE[before.phase][TOKEN_KINDS[token]];
   if (!phase) return null;
-  before.longer ??= new Map();
-  let reading = before.longer.get(token);
+  let reading = before.longer.find((longer) => longer.token === token);
   if (!reading) {
     const surprise = Math.min(MOST_SURPRISE, surpriseAt(odds, before.context, token));
     const favour = Math.exp(ODDS_WEIGHT * (USUAL_SURPRISE - surprise));
     const context = token === SPACE ? SPACE : contextAfter(before.context, token);
-    reading = { before, token, frame: 0, confidence: 0, phase, context, favour, longer: null };
-    before.longer.set(token, reading);
+    reading = { before, token, frame: 0, confidence: 0, phase, context, favour, longer: [] };
+    before.longer.push(reading);
   }
   return reading;
 }

@@ -1,6 +1,7 @@
 import { boxAround, lengthOf, type Line, pointAlong, type Size } from './geometry';
 import { sum } from './numbers';
 import type { LineMap, Page } from './models';
+import { isText, legibilityOf, readLine } from './readLine';
 import { traceLines } from './traceLines';
 
 /** The page as the finder sees it at one zoom. */
@@ -27,12 +28,12 @@ export function firstLook(page: Page): Promise<Look> {
 /** Looks again, closer or from further off, until both the page's smallest print and its largest are in focus. */
 export async function findLines(page: Page, first: Look): Promise<Line[]> {
   const distant = await look(page, Math.min(first.zoom / 3, DISTANT_SIDE / longSideOf(page)));
-  const lines = withGiants(first, distant.lines);
+  const lines = await withGiants(page, first, distant.lines);
   if (lines.length === 0) return [];
 
   const body = smallBodyOf(lines);
   if (body * first.zoom >= BODY.least && body * first.zoom <= BODY.most) return lines;
-  return withGiants(await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSideOf(page))), lines);
+  return withGiants(page, await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSideOf(page))), lines);
 }
 
 /** The body that a fifth of the text is smaller than. */
@@ -42,17 +43,17 @@ function smallBodyOf(lines: Line[]): number {
   return (bySize.find((line) => (remaining -= lengthOf(line)) <= 0) ?? bySize[0]).body;
 }
 
-/** Print too large for a close look falls to pieces in it, so it is taken from a more distant one. */
-function withGiants(close: Look, distantLines: Line[]): Line[] {
-  const isBlurOfLines = (giant: Line): boolean =>
-    sum(
-      close.lines
-        .filter((line) => liesOn(giant, line) && lengthOf(line) > 6 * line.body && line.body < giant.body / 2)
-        .map(lengthOf),
-    ) >
-    lengthOf(giant) / 2;
-  const giants = distantLines.filter((line) => line.body * close.zoom > BODY.giant && !isBlurOfLines(line));
-  return [...giants, ...close.lines.filter((line) => !giants.some((giant) => liesOn(giant, line)))];
+/** Print too large for a close look falls to pieces in it. It is taken from a more distant look if it reads better. */
+async function withGiants(page: Page, close: Look, distantLines: Line[]): Promise<Line[]> {
+  let lines = close.lines;
+  for (const giant of distantLines.filter(({ body }) => body * close.zoom > BODY.giant)) {
+    const pieces = lines.filter((line) => liesOn(giant, line));
+    const whole = await readLine(page, giant);
+    if (isText(whole) && whole.letters >= (await legibilityOf(page, pieces))) {
+      lines = [giant, ...lines.filter((line) => !pieces.includes(line))];
+    }
+  }
+  return lines;
 }
 
 function liesOn(giant: Line, line: Line): boolean {

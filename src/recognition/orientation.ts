@@ -1,9 +1,9 @@
 import type { QuarterTurns } from '@/domain/recognition';
 import { findLines, firstLook } from './findLines';
-import { lengthOf, type Line } from './geometry';
+import type { Line } from './geometry';
 import { sum } from './numbers';
 import type { Page } from './models';
-import { readLine } from './readLine';
+import { legibilityOf } from './readLine';
 
 export interface TracedPage {
   page: Page;
@@ -11,9 +11,6 @@ export interface TracedPage {
 }
 
 const SURE_SHARE_OF_VOTES = 0.8;
-const LINES_TRIED = 5;
-/** Upside-down print reads as letters too, but seldom with more confidence than this. */
-const CHANCE_CONFIDENCE = 0.75;
 /** Most pages arrive upright, so another turn has to read clearly better. */
 const UPRIGHT_EDGE = { factor: 1.5, letters: 4 };
 
@@ -30,9 +27,9 @@ export async function traceUpright(turned: (turns: QuarterTurns) => Page): Promi
 
   const sideways = await traceAsItLies(turned(1));
   let best = level;
-  let bestScore = (await legibilityOf(level)) * UPRIGHT_EDGE.factor + UPRIGHT_EDGE.letters;
+  let bestScore = (await legibilityOf(page, level.lines)) * UPRIGHT_EDGE.factor + UPRIGHT_EDGE.letters;
   for (const candidate of [sideways, halfTurned(level.lines, turned(2)), halfTurned(sideways.lines, turned(3))]) {
-    const score = await legibilityOf(candidate);
+    const score = await legibilityOf(candidate.page, candidate.lines);
     if (score > bestScore) {
       best = candidate;
       bestScore = score;
@@ -48,15 +45,4 @@ function halfTurned(lines: Line[], page: Page): TracedPage {
     body,
   });
   return { page, lines: lines.map(turn) };
-}
-
-/** About how many letters are read for certain in the page's longest lines. */
-async function legibilityOf({ page, lines }: TracedPage): Promise<number> {
-  const longest = [...lines].sort((a, b) => lengthOf(b) / b.body - lengthOf(a) / a.body).slice(0, LINES_TRIED);
-  let score = 0;
-  for (const line of longest) {
-    const { letters, confidence } = await readLine(page, line);
-    score += (letters * Math.max(0, confidence - CHANCE_CONFIDENCE)) / (1 - CHANCE_CONFIDENCE);
-  }
-  return score;
 }

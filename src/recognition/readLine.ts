@@ -28,6 +28,10 @@ const WORD_BOTTOM = 0.85;
 const LEAST_CONFIDENCE = 0.55;
 const SHORTNESS_PENALTY = 0.3;
 
+const LINES_TRIED = 5;
+/** Upside-down print reads as letters too, but seldom with more confidence than this. */
+const CHANCE_CONFIDENCE = 0.75;
+
 export async function readLine(page: Page, line: Line): Promise<ReadLine> {
   const at = frameOf(line);
   const bodies = lengthOf(line) / line.body + 2 * END_MARGIN;
@@ -58,4 +62,15 @@ export async function readLine(page: Page, line: Line): Promise<ReadLine> {
 /** The finder also traces scraps of pictures and borders. The reader doubts those, and the shorter, the less it shows. */
 export function isText({ words, letters, confidence }: ReadLine): boolean {
   return words.length > 0 && confidence >= LEAST_CONFIDENCE + SHORTNESS_PENALTY / letters;
+}
+
+/** About how many letters are read for certain in the longest few lines. */
+export async function legibilityOf(page: Page, lines: Line[]): Promise<number> {
+  const longest = [...lines].sort((a, b) => lengthOf(b) / b.body - lengthOf(a) / a.body).slice(0, LINES_TRIED);
+  let score = 0;
+  for (const line of longest) {
+    const { letters, confidence } = await readLine(page, line);
+    score += (letters * Math.max(0, confidence - CHANCE_CONFIDENCE)) / (1 - CHANCE_CONFIDENCE);
+  }
+  return score;
 }

@@ -29,12 +29,17 @@ export function createRecognizer(runtime: Runtime): Recognizer {
       for (const line of lines) read.push(await readLine(page, line));
 
       const blocks = inReadingOrder(read.filter(isText))
-        .map((row) => row.flatMap(({ words }) => words))
+        .map(wordsOfRow)
         .filter((words) => words.some(({ text }) => LETTER_OR_DIGIT.test(text)))
         .flatMap((words, line) => words.map((word) => blockOf(word, line, page)));
       return { blocks, quarterTurns: blocks.length > 0 ? page.quarterTurns : 0 };
     },
   };
+}
+
+/** Dots that stand alone in a row of several parts are the ends of a leader that joins them. */
+function wordsOfRow(row: ReadLine[]): Word[] {
+  return row.flatMap(({ words }) => words).filter(({ text }) => row.length === 1 || !/^\.+$/.test(text));
 }
 
 function blockOf({ text, box }: Word, line: number, { width, height }: Size): TextBlock {
