@@ -40,6 +40,12 @@ describe.each([
     expect(await extract({ read, blocks: tilted(blocksFor(read)) })).toBe(`${LONG_LINE} ${LONG_LINE}`);
   });
 
+  test('keeps a thin danda apart from a word that crowds it', async () => {
+    const [first, danda, last] = blocksFor('गए । फिर');
+    const blocks = [first, { ...danda, w: 0.001 }, { ...last, x: danda.x + 0.001 }];
+    expect(await extract({ read: 'गए । फिर', blocks })).toBe('गए । फिर');
+  });
+
   test('extracts the text of a page that has lost its image', async () => {
     expect(await extract({ jpeg: null, read: 'बचा हुआ पाठ' })).toBe('बचा हुआ पाठ');
   });
