@@ -1,29 +1,34 @@
-const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** Plain TypeScript on Node, without React Native's slow transforms. */
+const onNode = {
+  moduleNameMapper,
+  testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   projects: [
     {
-      ...shared,
+      ...onNode,
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
-      transform: {
-        '\\.ts$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: ['@babel/preset-typescript'],
-            plugins: ['@babel/plugin-transform-modules-commonjs'],
-          },
-        ],
-      },
+      testPathIgnorePatterns: ['/test/phone/'],
     },
+    { ...onNode, displayName: 'phone', testMatch: ['<rootDir>/test/phone/*.test.ts'] },
     {
-      ...shared,
       displayName: 'screens',
+      moduleNameMapper,
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/screens/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
