@@ -15,6 +15,12 @@ body {
   margin: auto;
 }
 
+/* A covered screen keeps its layout, as on a phone. Otherwise its list measures every row as empty and mounts them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* The dialogs that stand in for the phone's own views. */
 dialog {
   box-sizing: border-box;

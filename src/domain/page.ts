@@ -60,7 +60,7 @@ export function isWaiting({ ocrStatus }: PageSummary): boolean {
 export function remarkOn({ ocrStatus, ocrError, hasText, edited }: PageSummary): string | null {
   if (ocrStatus === 'failed') {
     const known = [IMAGE_MISSING, KEEPS_INTERRUPTING, STORAGE_FULL].find((reason) => reason === ocrError);
-    return known ?? "This page couldn't be read";
+    return known ?? "Couldn't be read";
   }
   return ocrStatus === 'done' && !hasText && !edited ? 'No text found' : null;
 }

@@ -1,7 +1,9 @@
 import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -10,16 +12,25 @@ import { FailureScreen } from '@/ui/DeadEnds';
 import { BUNDLED_FONTS } from '@/ui/fonts';
 import { SheetProvider } from '@/ui/sheets/SheetProvider';
 import { ToastProvider } from '@/ui/Toast';
+import { eraseRemnants } from '@/work/housekeeping';
 import type { Workspace } from '@/work/workspace';
-import { WorkspaceContext } from '@/work/WorkspaceContext';
+import { useWorkspace, WorkspaceContext } from '@/work/WorkspaceContext';
 
-interface Props {
+interface Props extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
   open(): Promise<Workspace>;
-  children: ReactNode;
+}
+
+function Overlays({ children }: { children?: ReactNode }): ReactNode {
+  const { system } = useWorkspace();
+  return (
+    <ToastProvider explain={explain}>
+      <SheetProvider interceptBack={system.interceptBack}>{children}</SheetProvider>
+    </ToastProvider>
+  );
 }
 
 /** Holds the splash screen until the fonts and the workspace are ready, then provides what every screen needs. */
-export function Shell({ open, children }: Props): ReactNode {
+export function Shell({ open, ...routing }: Props): ReactNode {
   const [hasFonts, fontError] = useFonts(BUNDLED_FONTS);
   const [opened, setOpened] = useState<PromiseSettledResult<Workspace>>();
   const start = useCallback(() => void Promise.allSettled([open()]).then(([outcome]) => setOpened(outcome)), [open]);
@@ -29,6 +40,14 @@ export function Shell({ open, children }: Props): ReactNode {
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
+
+  useEffect(() => {
+    if (opened?.status !== 'fulfilled') return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') void eraseRemnants(opened.value);
+    });
+    return () => subscription.remove();
+  }, [opened]);
 
   if (!isReady) return null;
   return (
@@ -43,9 +62,7 @@ export function Shell({ open, children }: Props): ReactNode {
           />
         ) : (
           <WorkspaceContext value={opened.value}>
-            <ToastProvider explain={explain}>
-              <SheetProvider interceptBack={opened.value.system.interceptBack}>{children}</SheetProvider>
-            </ToastProvider>
+            <ExpoRoot {...routing} wrapper={Overlays} />
           </WorkspaceContext>
         )}
       </SafeAreaProvider>

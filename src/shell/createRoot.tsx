@@ -1,4 +1,3 @@
-import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
@@ -14,10 +13,6 @@ export function createRoot(services: Services): ComponentType {
   void preventAutoHideAsync();
   const open = openOnce(services);
   return function Root() {
-    return (
-      <Shell open={open}>
-        <ExpoRoot context={routes} />
-      </Shell>
-    );
+    return <Shell open={open} context={routes} />;
   };
 }

@@ -57,10 +57,8 @@ export function FieldError({ error }: Pick<Props, 'error'>): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  // No line height: iOS sets a one-line input's text off centre when it has one.
   input: {
-    fontFamily: typography.userText.fontFamily,
-    fontSize: typography.userText.fontSize,
+    ...typography.userText,
     color: colours.ink,
     minHeight: TOUCH_TARGET,
     paddingVertical: 0,

@@ -16,7 +16,13 @@ export function Thumbnail({ uri, style }: Props): ReactNode {
   return (
     <View aria-hidden style={[styles.frame, style ?? styles.inRow]}>
       {uri ? (
-        <Image source={{ uri }} cachePolicy="memory" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name="file" tone="well" />
       )}

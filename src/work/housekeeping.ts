@@ -44,7 +44,6 @@ export async function sweepAfterRestart(resources: Resources): Promise<void> {
     await removeFromCache(resources, files.cacheUri(folder));
   await tidy(() => store.looseFiles.releaseAll());
   await removeUnwantedFiles(resources);
-  await eraseRemnants(resources);
 }
 
 export async function storageUsed({ store, files }: Resources): Promise<number> {

@@ -13,7 +13,7 @@ export async function deleteSession(resources: Resources, sessionId: string): Pr
   await eraseRemnants(resources);
 }
 
-/** Remnants wait for the next start: pages go several in a row, and each rewrite would hold up a large library. */
+/** Remnants wait until the user leaves the app: pages go several in a row, and each rewrite can take seconds. */
 export async function deletePage(resources: Resources, page: PageKey): Promise<void> {
   await resources.store.pages.remove(page);
   await removeUnwantedFiles(resources);

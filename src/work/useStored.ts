@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Change, Store } from '@/domain/store';
@@ -40,13 +41,14 @@ function watch<Value>(
 }
 
 /**
- * A value from the database, kept current. It is undefined until the first load, and a new query keeps the old value
- * until its own arrives. A failed load goes to the nearest error boundary.
+ * A value from the database, kept current while its screen is on top. It is undefined until the first load, and a new
+ * query keeps the old value until its own arrives. A failed load goes to the nearest error boundary.
  */
 export function useStored<Value>(query: StoreQuery<Value>): Value | undefined {
   const { store } = useWorkspace();
   const [outcome, setOutcome] = useState<PromiseSettledResult<Value>>();
-  useEffect(() => watch(store, query, setOutcome), [store, query]);
+  const isOnScreen = useIsFocused();
+  useEffect(() => (isOnScreen ? watch(store, query, setOutcome) : undefined), [store, query, isOnScreen]);
   if (outcome?.status === 'rejected') throw outcome.reason;
   return outcome?.value;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { pageNumbers, startWithSession } from '../support/actions';
 import { TestPhone } from '../support/testPhone';
@@ -19,6 +20,17 @@ test.each(['Back', 'Next page'])('%s asks before dropping unsaved text', async (
   await tap(wayOut);
   await tap('Keep editing');
   expect(await screen.findByDisplayValue('अधूरा सुधार')).toBeOnTheScreen();
+});
+
+test('Save stays within reach while the keyboard is open', async () => {
+  await openSession(1);
+  await tap('Page 1, done');
+  await type('Page text', 'मेरा सुधार');
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 360, height: 280 } });
+  await button('Hide keyboard');
+  await tap('Save');
+  DeviceEventEmitter.emit('keyboardDidHide');
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('a save that fails says why and keeps the typed text', async () => {

@@ -19,7 +19,7 @@ test("a failed page is described without the engine's own words", async () => {
   const phone = new TestPhone({ recognizer: FAKE_RECOGNIZERS.error });
   const { session } = await startWithSession(phone);
   await renderApp(phone, `/session/${session.id}`);
-  expect(await button("Page 1, failed, This page couldn't be read")).toBeOnTheScreen();
+  expect(await button("Page 1, failed, Couldn't be read")).toBeOnTheScreen();
 });
 
 test('a page whose image has gone is marked when it comes on screen', async () => {

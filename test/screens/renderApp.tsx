@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,9 +16,7 @@ export async function renderApp(phone, location = '/') {
   const open = openOnce(phone.services());
   render(
     <SafeAreaProvider initialMetrics={SMALL_PHONE}>
-      <Shell open={open}>
-        <ExpoRoot context={getMockContext('./app')} location={location} />
-      </Shell>
+      <Shell open={open} context={getMockContext('./app')} location={location} />
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('heading');

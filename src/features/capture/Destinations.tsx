@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { describeSession, roomIn, titleError, titleForScan, type Destination, type Session } from '@/domain/session';
 import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/Button';
-import { CardList } from '@/ui/CardList';
 import { Field } from '@/ui/Field';
 import { Icon, IconTile } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -57,7 +56,8 @@ export function Destinations({ capturePaths, notice, onChoose }: Props): ReactNo
   );
 
   return (
-    <CardList
+    <FlatList
+      keyboardShouldPersistTaps="handled"
       data={sessions}
       contentContainerStyle={styles.list}
       ListHeaderComponent={newSession}

@@ -43,7 +43,13 @@ function Sessions({
       </EmptyState>
     );
   }
-  return <CardList data={sessions} renderItem={({ item }) => <SessionCard {...item} />} />;
+  return (
+    <CardList
+      data={sessions}
+      keyExtractor={(session) => session.id}
+      renderCard={(session) => <SessionCard {...session} />}
+    />
+  );
 }
 
 export function LibraryScreen({ onNew, notice, readingStatus, renderSearch, ...actions }: Props): ReactNode {

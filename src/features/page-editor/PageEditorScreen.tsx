@@ -43,31 +43,46 @@ function PageEditor({ page }: { page: Page }): ReactNode {
     if (await attempt("The page couldn't be queued", () => store.ocr.rerun(page))) draft.drop();
   }
 
+  const save = { label: 'Save', disabled: !draft.isUnsaved, onPress: draft.save };
+  // A small phone has room for only a few lines above the keyboard, so the bars below give way and Save moves up.
+  const typingTools = (
+    <View style={styles.typingTools}>
+      <IconButton icon="chevron-down" label="Hide keyboard" onPress={() => Keyboard.dismiss()} />
+      <Button {...save} />
+    </View>
+  );
+  const pageTurners = (
+    <>
+      <IconButton
+        icon="chevron-left"
+        label="Previous page"
+        disabled={page.position === 0}
+        onPress={() => turnTo(page.position - 1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label="Next page"
+        disabled={page.position + 1 === pageCount}
+        onPress={() => turnTo(page.position + 1)}
+      />
+    </>
+  );
+
   return (
     <Screen>
       <Header title={`Page ${page.position + 1}${pageCount ? ` of ${pageCount}` : ''}`}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous page"
-          disabled={page.position === 0}
-          onPress={() => turnTo(page.position - 1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label="Next page"
-          disabled={page.position + 1 === pageCount}
-          onPress={() => turnTo(page.position + 1)}
-        />
+        {isTyping ? typingTools : pageTurners}
       </Header>
       <View style={styles.cards}>
         <ImageCard page={page} isCompact={isTyping} />
         <TextCard page={page} draft={draft} />
         {!isTyping && <TextTools text={draft.text} canRerun={!isWaiting(page)} onRerun={rerun} />}
       </View>
-      <ActionBar>
-        {isTyping && <IconButton icon="chevron-down" label="Hide keyboard" onPress={Keyboard.dismiss} />}
-        <Button grows label="Save" disabled={!draft.isUnsaved} onPress={draft.save} />
-      </ActionBar>
+      {!isTyping && (
+        <ActionBar>
+          <Button grows {...save} />
+        </ActionBar>
+      )}
     </Screen>
   );
 }
@@ -79,5 +94,6 @@ export function PageEditorScreen({ pageId }: { pageId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  typingTools: { flexDirection: 'row', paddingRight: space.medium },
   cards: { flex: 1, gap: space.small, paddingHorizontal: space.gutter, paddingBottom: space.small },
 });

@@ -7,7 +7,7 @@ import { StatusBadge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Input } from '@/ui/Field';
 import { PINNED_TEXT_SCALE, Text } from '@/ui/Text';
-import { space, typography } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 import type { Draft } from './useDraft';
 
@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
   remark: { paddingHorizontal: space.medium },
   input: {
     flex: 1,
-    lineHeight: typography.userText.lineHeight,
     marginBottom: space.small,
     paddingHorizontal: space.medium,
     paddingVertical: space.tiny,

@@ -19,7 +19,9 @@ export const ResultCard = memo(function ResultCard({
   query,
 }: SearchHit & { query: string }): ReactNode {
   const styles = useStyles();
-  const text = usePage(pageId)?.text ?? '';
+  const page = usePage(pageId);
+  // A reused card holds its previous page until the new one has loaded.
+  const text = page?.id === pageId ? page.text : '';
   const snippet = useMemo(() => snippetOf(text, query), [text, query]);
 
   return (

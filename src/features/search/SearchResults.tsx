@@ -63,7 +63,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       key={results.query}
       data={hits}
       keyExtractor={(hit) => hit.pageId}
-      renderItem={({ item }) => <ResultCard {...item} query={results.query} />}
+      renderCard={(hit) => <ResultCard {...hit} query={results.query} />}
       ListHeaderComponent={<Count pages={hits.length} hasMore={hasMore} />}
       onEndReached={() => {
         // Doubling keeps the whole cost of scrolling to the end within twice that of one full search.

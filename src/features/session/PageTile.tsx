@@ -28,42 +28,39 @@ export const PageTile = memo(function PageTile({ page, pageCount }: Props): Reac
   const remark = remarkOn(page);
 
   return (
-    <View style={styles.cell}>
-      <Card style={styles.card}>
-        <Touchable
-          aria-label={[name, page.ocrStatus, page.edited && 'edited', remark].filter(Boolean).join(', ')}
-          onPress={() => router.navigate(`/page/${page.id}`)}
-          onLongPress={showMenu}
-          style={styles.body}
-        >
-          <Thumbnail uri={files.documentUri(page.thumbnailPath)} style={styles.thumbnail} />
-          <View style={styles.caption}>
-            <Text variant="label">{name}</Text>
-            {remark !== null && (
-              <Text variant="caption" tone={page.ocrStatus === 'failed' ? 'problem' : 'muted'}>
-                {remark}
-              </Text>
-            )}
-          </View>
-          <View style={styles.badges}>
-            <StatusBadge status={page.ocrStatus} />
-            {page.edited && <StatusBadge status="edited" />}
-          </View>
-        </Touchable>
-        <View style={styles.menu}>
-          <IconButton icon="more-vertical" label={`Options for ${name.toLowerCase()}`} onPress={showMenu} />
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={[name, page.ocrStatus, page.edited && 'edited', remark].filter(Boolean).join(', ')}
+        onPress={() => router.navigate(`/page/${page.id}`)}
+        onLongPress={showMenu}
+        style={styles.body}
+      >
+        <Thumbnail uri={files.documentUri(page.thumbnailPath)} style={styles.thumbnail} />
+        <View style={styles.caption}>
+          <Text variant="label">{name}</Text>
+          {remark !== null && (
+            <Text variant="caption" tone={page.ocrStatus === 'failed' ? 'problem' : 'muted'}>
+              {remark}
+            </Text>
+          )}
         </View>
-      </Card>
-    </View>
+        <View style={styles.badges}>
+          <StatusBadge status={page.ocrStatus} />
+          {page.edited && <StatusBadge status="edited" />}
+        </View>
+      </Touchable>
+      <View style={styles.menu}>
+        <IconButton icon="more-vertical" label={`Options for ${name.toLowerCase()}`} onPress={showMenu} />
+      </View>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { width: '50%', padding: space.tiny },
   card: { flexGrow: 1 },
   body: { flexGrow: 1, padding: space.small, gap: space.tiny },
   thumbnail: { width: '100%', aspectRatio: 0.78, marginBottom: space.tiny },
-  caption: { flexGrow: 1 },
+  caption: { flexGrow: 1, marginRight: TOUCH_TARGET / 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tiny, marginRight: TOUCH_TARGET / 2 },
-  menu: { position: 'absolute', right: -space.tiny, bottom: space.small },
+  menu: { position: 'absolute', right: 0, bottom: 0 },
 });

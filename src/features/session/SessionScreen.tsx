@@ -51,14 +51,13 @@ export function SessionScreen({ sessionId, readingStatus, onAddPages, onExport }
         </View>
       )}
       {pages.length === 0 ? (
-        <EmptyState icon="file" title="No pages" message="Add pages by scanning them or importing a PDF." />
+        <EmptyState icon="file" title="No pages" message="Scan some pages, or import a PDF." />
       ) : (
         <CardList
           data={pages}
           numColumns={2}
-          initialNumToRender={3}
-          contentContainerStyle={styles.grid}
-          renderItem={({ item }) => <PageTile page={item} pageCount={pages.length} />}
+          keyExtractor={(page) => page.id}
+          renderCard={(page) => <PageTile page={page} pageCount={pages.length} />}
         />
       )}
       <ActionBar status={pages.some(isWaiting) && readingStatus}>
@@ -77,5 +76,4 @@ export function SessionScreen({ sessionId, readingStatus, onAddPages, onExport }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.gutter, paddingBottom: space.tiny },
-  grid: { padding: space.medium, paddingTop: space.tiny },
 });

@@ -1,7 +1,8 @@
 import { REPLACE_EDITS_QUESTION, type PageSummary } from '@/domain/page';
 import { parsePageNumber, type Parsed } from '@/domain/pageNumbers';
 import type { QuarterTurns } from '@/domain/recognition';
-import { useDialogs, type MenuItem } from '@/ui/sheets/useDialogs';
+import type { MenuItem } from '@/ui/sheets/MenuSheet';
+import { useDialogs } from '@/ui/sheets/useDialogs';
 import { useToasts } from '@/ui/Toast';
 import { deletePage, rotatePage } from '@/work/pageActions';
 import { useWorkspace } from '@/work/WorkspaceContext';

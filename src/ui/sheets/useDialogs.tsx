@@ -1,40 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 
 import { Button } from '../Button';
-import { IconTile, type IconName } from '../Icon';
-import { Row } from '../Row';
-import { Text } from '../Text';
-import { space } from '../theme';
-import { Touchable } from '../Touchable';
+import { MenuSheet, type Action, type Menu } from './MenuSheet';
+import { MessageSheet, type Message } from './MessageSheet';
 import { PromptSheet, type Prompt } from './PromptSheet';
-import { Sheet, SheetBody } from './Sheet';
-import { useOpenSheet, type CloseSheet } from './SheetProvider';
-
-interface Action {
-  label: string;
-  onPress(): void;
-}
-
-export interface MenuItem extends Action {
-  icon: IconName;
-  detail?: string;
-  isDestructive?: boolean;
-  disabled?: boolean;
-}
-
-interface Menu {
-  title: string;
-  isUserTitle?: boolean;
-  items: MenuItem[];
-  /** A lesser choice, under the others. */
-  aside?: Action;
-}
-
-interface Message {
-  title: string;
-  message: string;
-}
+import { useOpenSheet } from './SheetProvider';
 
 interface Question extends Message {
   confirmLabel: string;
@@ -49,51 +19,6 @@ interface Dialogs {
   confirm(question: Question): Promise<boolean>;
   /** Resolves with what was typed, once it passes the prompt's check. */
   prompt(prompt: Prompt): Promise<string | undefined>;
-}
-
-function MenuSheet({ items, aside, close, ...heading }: Menu & { close: CloseSheet<Action> }): ReactNode {
-  return (
-    <Sheet {...heading} onDismiss={close}>
-      <SheetBody>
-        <View>
-          {items.map((item) => {
-            const { icon, label, detail, isDestructive, disabled } = item;
-            const tone = isDestructive ? 'problem' : undefined;
-            const tile = <IconTile name={icon} tone={tone} size={detail ? 'regular' : 'small'} />;
-            return (
-              <Touchable
-                key={label}
-                aria-label={label}
-                accessibilityHint={detail}
-                disabled={disabled}
-                onPress={() => close(item)}
-                style={styles.item}
-              >
-                <Row leading={tile} title={label} detail={detail} tone={tone} />
-              </Touchable>
-            );
-          })}
-        </View>
-        {aside && <Button kind="quiet" label={aside.label} onPress={() => close(aside)} />}
-      </SheetBody>
-    </Sheet>
-  );
-}
-
-function MessageSheet({
-  title,
-  message,
-  close,
-  children,
-}: Message & { close(): void; children: ReactNode }): ReactNode {
-  return (
-    <Sheet title={title} onDismiss={close}>
-      <SheetBody>
-        <Text style={styles.message}>{message}</Text>
-        {children}
-      </SheetBody>
-    </Sheet>
-  );
 }
 
 /** The everyday sheets, each as one call. */
@@ -128,8 +53,3 @@ export function useDialogs(): Dialogs {
     [openSheet],
   );
 }
-
-const styles = StyleSheet.create({
-  item: { justifyContent: 'center', paddingVertical: space.small },
-  message: { marginBottom: space.small },
-});
