@@ -1,4 +1,4 @@
-import { boxAround, lengthOf, type Line, pointAlong, type Size } from './geometry';
+import { boxAround, lengthInBodies, type Line, pointAlong, type Size } from './geometry';
 import { sum } from './numbers';
 import type { LineMap, Page } from './models';
 import { isText, legibilityOf, readLine } from './readLine';
@@ -12,13 +12,13 @@ export interface Look {
 }
 
 // Sides and bodies are in pixels of the finder's view.
-const FIRST_SIDE = 1152;
+const FIRST_SIDE = 1088;
 const DISTANT_SIDE = 256;
 const LONGEST_SIDE = 4096;
-const BODY = { least: 8, ideal: 12, most: 22, giant: 44 };
+const BODY = { least: 8, ideal: 14, most: 24, giant: 44 };
 
 /** Bounds the finder's memory: a larger view is shown to it in bands. */
-const MOST_PIXELS_AT_ONCE = 1_600_000;
+const MOST_PIXELS_AT_ONCE = 1_200_000;
 const BAND_OVERLAP = 64;
 
 export function firstLook(page: Page): Promise<Look> {
@@ -36,11 +36,11 @@ export async function findLines(page: Page, first: Look): Promise<Line[]> {
   return withGiants(page, await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSideOf(page))), lines);
 }
 
-/** The body that a fifth of the text is smaller than. */
+/** The body that a tenth of the letters are smaller than. */
 function smallBodyOf(lines: Line[]): number {
-  let remaining = sum(lines.map(lengthOf)) / 5;
+  let remaining = sum(lines.map(lengthInBodies)) / 10;
   const bySize = [...lines].sort((a, b) => a.body - b.body);
-  return (bySize.find((line) => (remaining -= lengthOf(line)) <= 0) ?? bySize[0]).body;
+  return (bySize.find((line) => (remaining -= lengthInBodies(line)) <= 0) ?? bySize[0]).body;
 }
 
 /** Print too large for a close look falls to pieces in it. It is taken from a more distant look if it reads better. */

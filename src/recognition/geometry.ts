@@ -56,9 +56,9 @@ export function spanOf({ centre }: Line): Point {
   return { x: last.x - centre[0].x, y: last.y - centre[0].y };
 }
 
-export function lengthOf(line: Line): number {
+export function lengthInBodies(line: Line): number {
   const { x, y } = spanOf(line);
-  return Math.hypot(x, y);
+  return Math.hypot(x, y) / line.body;
 }
 
 /** The point `share` of the way along a line, which runs straight on past its ends. */
@@ -73,7 +73,7 @@ export function pointAlong({ centre }: Line, share: number): Point {
 /** Maps a line's own coordinates to the page: bodies along from its left end, and bodies below its middle. */
 export function frameOf(line: Line): (along: number, below: number) => Point {
   const span = spanOf(line);
-  const bodyShare = line.body / lengthOf(line);
+  const bodyShare = 1 / lengthInBodies(line);
   return (along, below) => {
     const { x, y } = pointAlong(line, along * bodyShare);
     return { x: x - span.y * bodyShare * below, y: y + span.x * bodyShare * below };

@@ -11,6 +11,7 @@ export interface TracedPage {
 }
 
 const SURE_SHARE_OF_VOTES = 0.8;
+const SURE_LETTERS = 10;
 /** Most pages arrive upright, so another turn has to read clearly better. */
 const UPRIGHT_EDGE = { factor: 1.5, letters: 4 };
 
@@ -18,12 +19,13 @@ export async function traceAsItLies(page: Page): Promise<TracedPage> {
   return { page, lines: await findLines(page, await firstLook(page)) };
 }
 
-/** The finder's votes settle most pages. When they don't, the reader tries a few lines each way up. */
+/** Most pages look upright to the finder and read well. Of the others, the reader tries a few lines each way up. */
 export async function traceUpright(turned: (turns: QuarterTurns) => Page): Promise<TracedPage> {
   const page = turned(0);
   const look = await firstLook(page);
   const level = { page, lines: await findLines(page, look) };
-  if (look.votes[0] > SURE_SHARE_OF_VOTES * sum(look.votes) + 10) return level;
+  const looksUpright = look.votes[0] > SURE_SHARE_OF_VOTES * sum(look.votes);
+  if (looksUpright && (await legibilityOf(page, level.lines, 1)) >= SURE_LETTERS) return level;
 
   const sideways = await traceAsItLies(turned(1));
   let best = level;

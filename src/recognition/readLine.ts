@@ -1,5 +1,5 @@
 import { decode } from './decode';
-import { type Box, boxAround, frameOf, lengthOf, type Line } from './geometry';
+import { type Box, boxAround, frameOf, lengthInBodies, type Line } from './geometry';
 import { sum } from './numbers';
 import type { Page } from './models';
 import { wordsOf } from './words';
@@ -18,23 +18,23 @@ export interface ReadLine extends Line {
 
 // The strip that the reader was trained on, in bodies.
 const PIXELS_PER_BODY = 20;
-const END_MARGIN = 0.5;
+const END_MARGIN = 0.65;
 const HALF_HEIGHT = 1.2;
 
 /** How far vowel signs reach above and below a line's middle, in bodies. */
 const WORD_TOP = -0.95;
 const WORD_BOTTOM = 0.85;
 
-const LEAST_CONFIDENCE = 0.55;
-const SHORTNESS_PENALTY = 0.3;
+const LETTER_OR_DIGIT = /[0-9A-Za-zअ-हॐ०-९]/;
+const LEAST_CONFIDENCE = 0.38;
+const SHORTNESS_PENALTY = 0.45;
 
-const LINES_TRIED = 5;
 /** Upside-down print reads as letters too, but seldom with more confidence than this. */
 const CHANCE_CONFIDENCE = 0.75;
 
 export async function readLine(page: Page, line: Line): Promise<ReadLine> {
   const at = frameOf(line);
-  const bodies = lengthOf(line) / line.body + 2 * END_MARGIN;
+  const bodies = lengthInBodies(line) + 2 * END_MARGIN;
   const length = Math.round(bodies * PIXELS_PER_BODY);
   const stops = line.centre.map((_, index) => (index / (line.centre.length - 1)) * bodies - END_MARGIN);
   const strip = await page.readStrip(
@@ -59,14 +59,17 @@ export async function readLine(page: Page, line: Line): Promise<ReadLine> {
   };
 }
 
-/** The finder also traces scraps of pictures and borders. The reader doubts those, and the shorter, the less it shows. */
+/** The finder also traces scraps of pictures and borders. A short scrap passes for text more easily than a long one. */
 export function isText({ words, letters, confidence }: ReadLine): boolean {
-  return words.length > 0 && confidence >= LEAST_CONFIDENCE + SHORTNESS_PENALTY / letters;
+  return (
+    words.some(({ text }) => LETTER_OR_DIGIT.test(text)) &&
+    confidence >= LEAST_CONFIDENCE + SHORTNESS_PENALTY / Math.sqrt(letters)
+  );
 }
 
 /** About how many letters are read for certain in the longest few lines. */
-export async function legibilityOf(page: Page, lines: Line[]): Promise<number> {
-  const longest = [...lines].sort((a, b) => lengthOf(b) / b.body - lengthOf(a) / a.body).slice(0, LINES_TRIED);
+export async function legibilityOf(page: Page, lines: Line[], linesTried = 5): Promise<number> {
+  const longest = [...lines].sort((a, b) => lengthInBodies(b) - lengthInBodies(a)).slice(0, linesTried);
   let score = 0;
   for (const line of longest) {
     const { letters, confidence } = await readLine(page, line);

@@ -7,7 +7,8 @@ import { traceAsItLies, traceUpright } from './orientation';
 import { isText, readLine, type ReadLine, type Word } from './readLine';
 import type { Runtime } from './runtime';
 
-const LETTER_OR_DIGIT = /[0-9A-Za-zअ-हॐ०-९]/;
+/** A ring or a twig in a photograph can pass for one letter, but hardly for two in a row. */
+const TWO_LETTERS = /[0-9A-Za-z\u0901-\u0963०-९]{2}/;
 
 /** Loads the models on first use. A load that fails is tried again for the next page. */
 export function createRecognizer(runtime: Runtime): Recognizer {
@@ -30,9 +31,9 @@ export function createRecognizer(runtime: Runtime): Recognizer {
 
       const blocks = inReadingOrder(read.filter(isText))
         .map(wordsOfRow)
-        .filter((words) => words.some(({ text }) => LETTER_OR_DIGIT.test(text)))
         .flatMap((words, line) => words.map((word) => blockOf(word, line, page)));
-      return { blocks, quarterTurns: blocks.length > 0 ? page.quarterTurns : 0 };
+      const hasText = blocks.some(({ text }) => TWO_LETTERS.test(text));
+      return hasText ? { blocks, quarterTurns: page.quarterTurns } : { blocks: [], quarterTurns: 0 };
     },
   };
 }

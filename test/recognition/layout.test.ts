@@ -32,8 +32,8 @@ test('columns need not share their baselines', () => {
   expect(order(...column('abcd', 0, 200), ...column('efgh', 220, 420, 9, 23))).toBe('a b c d e f g h');
 });
 
-test('a footer is read after both columns', () => {
-  expect(order(...column('abc', 0, 200), ...column('def', 220, 420), line('F', 0, 80, 120))).toBe('a b c d e f F');
+test('a caption beside a paragraph is not mixed into its lines', () => {
+  expect(order(...column('abcd', 0, 300), ...column('XY', 340, 460, 28, 22))).toBe('a b c d X Y');
 });
 
 test('cells centred beside a wrapped cell join its row', () => {

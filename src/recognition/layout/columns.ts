@@ -1,21 +1,18 @@
+import { lengthInBodies } from '../geometry';
 import { median, sum } from '../numbers';
 import { areLevel, dropBetween, type Piece, rowsOf, stacksOf } from './pieces';
 
 // In bodies.
 const NARROW_COLUMN = 9;
 const WIDE_COLUMN = 17;
-const NARROWEST_SPINE = 6;
 const SMALLEST_HEADLINE = 1.3;
-const LEAST_DROP_TO_FOOTER = 3.2;
 const SAME_BASELINE = 0.3;
 
 /** Parts rows that share a gutter into regions to be read one after another, unless they should be read across. */
 export function columnsOf(rows: Piece[][]): Piece[][] | null {
   const body = median(rows.flat().map((piece) => piece.body));
-  const first = rows.findIndex((row) => row.length > 1 || row[0].body <= SMALLEST_HEADLINE * body);
-  const end = endsInFooter(rows, body) ? rows.length - 1 : rows.length;
-
-  const stacks = stacksOf(rows.slice(first, end).flat());
+  const headlines = rows.findIndex((row) => row.length > 1 || row[0].body <= SMALLEST_HEADLINE * body);
+  const stacks = stacksOf(rows.slice(headlines).flat());
   const prose = stacks.filter(isProse);
   if (prose.length === 0) return null;
   const columns = prose.length > 1 ? prose : stacks.filter((stack) => stack === prose[0] || isAside(stack, prose[0]));
@@ -25,14 +22,7 @@ export function columnsOf(rows: Piece[][]): Piece[][] | null {
   const from = stacks.indexOf(columns[0]);
   const gutters = guttersOf(stacks.slice(from, stacks.indexOf(columns[1]) + 1));
   const cut = from + gutters.indexOf(Math.max(...gutters)) + 1;
-  return [rows.slice(0, first), stacks.slice(0, cut), stacks.slice(cut), rows.slice(end)].map((part) => part.flat());
-}
-
-/** A row well below the rest belongs to no column, unless the columns are the two pages of a spread. */
-function endsInFooter(rows: Piece[][], body: number): boolean {
-  const [above, last] = rows.slice(-2);
-  if (last[0].middle - above[0].middle < LEAST_DROP_TO_FOOTER * body) return false;
-  return guttersOf(stacksOf(rows.flat()).filter(isProse)).every((gutter) => gutter < NARROWEST_SPINE * body);
+  return [rows.slice(0, headlines), stacks.slice(0, cut), stacks.slice(cut)].map((part) => part.flat());
 }
 
 function guttersOf(stacks: Piece[][]): number[] {
@@ -70,8 +60,4 @@ function isTable(stacks: Piece[][], wide: Piece[][]): boolean {
 function repeatsItself(pattern: boolean[]): boolean {
   const half = pattern.length / 2;
   return Number.isInteger(half) && pattern.slice(half).every((isWide, index) => isWide === pattern[index]);
-}
-
-function lengthInBodies({ left, right, body }: Piece): number {
-  return (right - left) / body;
 }
