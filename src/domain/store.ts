@@ -14,8 +14,6 @@ export interface Store {
   /** Pages whose text holds the query, in the library's order. */
   search(query: string, limit: number): Promise<SearchHit[]>;
   bytesUsed(): Promise<number>;
-  /** Deleting overwrites a page's text at once, but can miss stray words. This rewrites the whole file without them. */
-  eraseRemnants(): Promise<void>;
   subscribe(listener: (change: Change) => void): () => void;
 }
 

@@ -3,7 +3,6 @@ import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,7 +11,6 @@ import { FailureScreen } from '@/ui/DeadEnds';
 import { BUNDLED_FONTS } from '@/ui/fonts';
 import { SheetProvider } from '@/ui/sheets/SheetProvider';
 import { ToastProvider } from '@/ui/Toast';
-import { eraseRemnants } from '@/work/housekeeping';
 import type { Workspace } from '@/work/workspace';
 import { useWorkspace, WorkspaceContext } from '@/work/WorkspaceContext';
 
@@ -40,14 +38,6 @@ export function Shell({ open, ...routing }: Props): ReactNode {
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
-
-  useEffect(() => {
-    if (opened?.status !== 'fulfilled') return;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') void eraseRemnants(opened.value);
-    });
-    return () => subscription.remove();
-  }, [opened]);
 
   if (!isReady) return null;
   return (

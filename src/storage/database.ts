@@ -40,11 +40,6 @@ export class Database {
     return result;
   }
 
-  /** For statements that cannot run inside a transaction. */
-  script(sql: string): Promise<void> {
-    return this.inTurn(() => this.connection.execAsync(sql));
-  }
-
   subscribe(listener: (change: Change) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -39,25 +39,22 @@ const MIGRATIONS = [
   CREATE INDEX pagesInOrder ON pages (sessionId, position, id);
   CREATE INDEX pagesWaiting ON pages (sessionId) WHERE ocrStatus IN ('queued', 'processing');
 
-  -- Apart from pages, so that listing and reordering never touch text. A page without text has no row.
+  -- Text is apart from pages, so that listing and reordering never touch it.
+  -- The padding pushes it into overflow blocks, which SQLite wipes when it frees them. The start of a row lies in a
+  -- block that is shared and rearranged, where stale copies outlive even secure_delete.
   CREATE TABLE pageTexts (
     pageId TEXT PRIMARY KEY REFERENCES pages ON DELETE CASCADE,
+    padding BLOB NOT NULL DEFAULT (zeroblob(4096)),
     searchText TEXT NOT NULL,
     text TEXT NOT NULL
   ) STRICT;
 
+  -- A page's blocks are always written and read together, so they are one JSON array in reading order.
   CREATE TABLE textBlocks (
-    id TEXT GENERATED ALWAYS AS (pageId || ':' || "order"),
-    pageId TEXT NOT NULL REFERENCES pages ON DELETE CASCADE,
-    "order" INTEGER NOT NULL,
-    line INTEGER NOT NULL,
-    text TEXT NOT NULL,
-    x REAL NOT NULL,
-    y REAL NOT NULL,
-    w REAL NOT NULL,
-    h REAL NOT NULL,
-    PRIMARY KEY (pageId, "order")
-  ) STRICT, WITHOUT ROWID;
+    pageId TEXT PRIMARY KEY REFERENCES pages ON DELETE CASCADE,
+    padding BLOB NOT NULL DEFAULT (zeroblob(4096)),
+    blocks TEXT NOT NULL
+  ) STRICT;
 
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -78,12 +75,6 @@ const MIGRATIONS = [
   CREATE TRIGGER pageLeavesFiles AFTER DELETE ON pages BEGIN
     INSERT INTO looseFiles VALUES (old.imagePath, TRUE), (old.thumbnailPath, TRUE);
   END;
-
-  -- Has a row from the deletion of a page until the file is next rebuilt.
-  CREATE TABLE rebuildWanted (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT;
-  CREATE TRIGGER pageLeavesRemnants AFTER DELETE ON pages BEGIN
-    INSERT INTO rebuildWanted VALUES (1) ON CONFLICT DO NOTHING;
-  END;
   `,
 ];
 
@@ -92,8 +83,8 @@ export async function migrate(connection: SqlConnection): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new Problem('It was saved by a newer version of Panna. Update the app to open it');
   }
-  // Makes the file shrink after a deletion. It can be chosen only while the file is empty.
-  if (version === 0) await connection.execAsync('PRAGMA auto_vacuum = FULL');
+  // These can be chosen only while the file is empty: blocks as long as the padding, and a file that shrinks.
+  if (version === 0) await connection.execAsync('PRAGMA page_size = 4096; PRAGMA auto_vacuum = FULL;');
   for (let next = version + 1; next <= MIGRATIONS.length; next++) {
     await connection.execAsync(`BEGIN; ${MIGRATIONS[next - 1]} PRAGMA user_version = ${next}; COMMIT;`);
   }

@@ -14,16 +14,8 @@ function imageColumns({ sizeInPoints, ...image }: TurnedImage): Record<string, S
   return { ...image, widthInPoints: sizeInPoints?.width ?? null, heightInPoints: sizeInPoints?.height ?? null };
 }
 
-/** One statement for the whole page, since each statement is a round trip to native code. */
 async function replaceBlocks(transaction: Transaction, pageId: string, blocks: TextBlock[]): Promise<void> {
-  await transaction.run('DELETE FROM textBlocks WHERE pageId = ?', pageId);
-  await transaction.run(
-    `INSERT INTO textBlocks (pageId, "order", line, text, x, y, w, h)
-     SELECT ?, key, value ->> 'line', value ->> 'text', value ->> 'x', value ->> 'y', value ->> 'w', value ->> 'h'
-     FROM json_each(?)`,
-    pageId,
-    JSON.stringify(blocks),
-  );
+  await transaction.run('REPLACE INTO textBlocks (pageId, blocks) VALUES (?, ?)', pageId, JSON.stringify(blocks));
 }
 
 /** The page's state now, or null if the image that was being read is no longer the page's. */

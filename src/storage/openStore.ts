@@ -18,11 +18,6 @@ async function bytesUsed(database: Database): Promise<number> {
   return bytes;
 }
 
-/** `secure_delete` misses the stale copies that SQLite leaves when it moves rows between its pages. */
-async function eraseRemnants(database: Database): Promise<void> {
-  if (await database.first('SELECT 1 FROM rebuildWanted')) await database.script('VACUUM; DELETE FROM rebuildWanted;');
-}
-
 /** Brings the database up to date. If that fails, the file is left as it was. */
 export async function openStore(connection: SqlConnection): Promise<Store> {
   const database = new Database(connection);
@@ -41,7 +36,6 @@ export async function openStore(connection: SqlConnection): Promise<Store> {
     settings: createSettingsStore(database),
     search: (query, limit) => search(database, query, limit),
     bytesUsed: () => bytesUsed(database),
-    eraseRemnants: () => eraseRemnants(database),
     subscribe: (listener) => database.subscribe(listener),
   };
 }

@@ -44,8 +44,15 @@ export async function updatePage(
   return changed > 0;
 }
 
+/** A page without text has no row, which is how lists tell without loading any. */
 export async function replaceText(transaction: Transaction, pageId: string, text: string): Promise<void> {
   const stored = asStoredText(text);
   await transaction.run('DELETE FROM pageTexts WHERE pageId = ?', pageId);
-  if (stored !== '') await transaction.run('INSERT INTO pageTexts VALUES (?, ?, ?)', pageId, fold(stored), stored);
+  if (stored === '') return;
+  await transaction.run(
+    'INSERT INTO pageTexts (pageId, searchText, text) VALUES (?, ?, ?)',
+    pageId,
+    fold(stored),
+    stored,
+  );
 }

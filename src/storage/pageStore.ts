@@ -87,11 +87,10 @@ export function createPageStore(database: Database): PageStore {
       return (await database.first<{ id: string }>(sql, sessionId, position))?.id ?? null;
     },
 
-    blocks: (pageId) =>
-      database.all<TextBlock>(
-        'SELECT text, x, y, w, h, line FROM textBlocks WHERE pageId = ? ORDER BY "order"',
-        pageId,
-      ),
+    async blocks(pageId) {
+      const row = await database.first<{ blocks: string }>('SELECT blocks FROM textBlocks WHERE pageId = ?', pageId);
+      return row ? (JSON.parse(row.blocks) as TextBlock[]) : [];
+    },
 
     add: (destination, page) => database.write((transaction) => addPage(transaction, destination, page)),
 

@@ -29,10 +29,6 @@ export async function releaseFiles(resources: Resources, paths: string[]): Promi
   await removeUnwantedFiles(resources);
 }
 
-export function eraseRemnants({ store }: Resources): Promise<void> {
-  return tidy(() => store.eraseRemnants());
-}
-
 export function removeFromCache({ files }: Resources, uri: string): Promise<void> {
   return tidy(() => files.remove(uri));
 }

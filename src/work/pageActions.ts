@@ -3,17 +3,15 @@ import { Problem } from '@/domain/problem';
 import type { QuarterTurns } from '@/domain/recognition';
 import type { PageKey } from '@/domain/store';
 
-import { eraseRemnants, removeUnwantedFiles } from './housekeeping';
+import { removeUnwantedFiles } from './housekeeping';
 import { checkImage, withTurnedImage } from './pageImages';
 import type { Resources } from './resources';
 
 export async function deleteSession(resources: Resources, sessionId: string): Promise<void> {
   await resources.store.sessions.remove(sessionId);
   await removeUnwantedFiles(resources);
-  await eraseRemnants(resources);
 }
 
-/** Remnants wait until the user leaves the app: pages go several in a row, and each rewrite can take seconds. */
 export async function deletePage(resources: Resources, page: PageKey): Promise<void> {
   await resources.store.pages.remove(page);
   await removeUnwantedFiles(resources);
