@@ -45,6 +45,7 @@ const MOST_READINGS = 5;
 const LEAST_SHARE_OF_BEST = 0.002;
 /** A token that the reader finds less likely than 1 in 400 is never chosen, however well it would spell. */
 const HIGHEST_COST = 6;
+/** How much the letter odds count, beside what the reader saw. */
 const ODDS_WEIGHT = 0.4;
 /** A token this surprising is neither helped nor hindered, so that short readings have no edge. */
 const USUAL_SURPRISE = 3.5;

@@ -1,6 +1,6 @@
 import { boxAround, lengthInBodies, type Line, pointAlong, type Size } from './geometry';
-import { sum } from './numbers';
 import type { LineMap, Page } from './models';
+import { sum } from './numbers';
 import { isText, legibilityOf, readLine } from './readLine';
 import { traceLines } from './traceLines';
 

@@ -1,7 +1,7 @@
 import { decode } from './decode';
 import { type Box, boxAround, frameOf, lengthInBodies, type Line } from './geometry';
-import { sum } from './numbers';
 import type { Page } from './models';
+import { sum } from './numbers';
 import { wordsOf } from './words';
 
 export interface Word {

@@ -16,7 +16,10 @@ const KINDS = {
 
 export type TokenKind = keyof typeof KINDS;
 
-/** How much of a syllable has been read. The phases that end in I have its ि already. */
+/**
+ * How much of a syllable has been read. A `signed` one can still take a reph, a `voiced` one only a nasal or a visarga,
+ * and a `whole` one nothing. The phases that end in I have their ि already.
+ */
 export type Phase = 'whole' | 'consonant' | 'nukta' | 'rakar' | 'signed' | 'voiced' | 'onlyI' | 'consonantI' | 'nuktaI';
 
 type Moves = Partial<Record<TokenKind, Phase>>;

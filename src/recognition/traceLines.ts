@@ -21,6 +21,9 @@ const THICKEST_CORE = 1.15;
 const SMALLEST_TRACEABLE_BODY = 2.5;
 const BODY_SAMPLING_STEP = 4;
 
+/** In pixels. Less holds no letters, and would be blown up into an enormous strip. */
+const SMALLEST_BODY_ON_PAGE = 3;
+/** How many slices each way a point of the centre is averaged over. */
 const SMOOTHING_REACH = 2;
 
 /** Turns each connected region of the map's core into a line on the page. */
@@ -32,7 +35,8 @@ export function traceLines(map: LineMap, page: Size): Line[] {
     .map((slices) => ({
       centre: centreOf(slices).map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y })),
       body: slices.body * scale.y,
-    }));
+    }))
+    .filter(({ body }) => body >= SMALLEST_BODY_ON_PAGE);
 }
 
 /** A region is one line, unless something tall, such as a large initial or a brace, has joined several. */
