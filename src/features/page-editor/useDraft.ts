@@ -54,7 +54,7 @@ export function useDraft(page: Page): Draft {
     text,
     isUnsaved,
     isEdited: page.edited || isUnsaved,
-    change: setTyped,
+    change: (changed) => setTyped(changed === page.text ? null : changed),
     save,
     drop: () => setTyped(null),
     mayLeave,
