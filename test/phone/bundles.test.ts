@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { beforeAll, describe, expect, test } from '@jest/globals';
 
-import { run, temporaryFolder } from './expo';
+import { ROOT, run, temporaryFolder } from './expo';
 
 const folder = temporaryFolder();
 const readJson = (path) => JSON.parse(readFileSync(join(folder, path), 'utf8'));
@@ -27,6 +27,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(
       sources().filter((path) => /^\/?(dev|test|bench)\/|onnxruntime-(web|node)|react-native-web\//.test(path)),
     ).toEqual([]);
+  });
+
+  test('holds no package that lacks a licence notice', () => {
+    const notices = readFileSync(join(ROOT, 'docs/licences.md'), 'utf8');
+    const packages = new Set(sources().map((path) => path.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)\//)?.[1]));
+    expect([...packages].filter((name) => name && !notices.includes(`\`${name}\``))).toEqual([]);
   });
 
   test('carries both models', () => {
