@@ -1,11 +1,8 @@
-import { diffArrays } from 'diff';
-
 import { linesOf, type TextBlock } from '@/domain/recognition';
 
+import { alignWords } from './alignment';
 import { layerLines, letterCount } from './layerText';
 
-/** Past this many changed words, finding the smallest edit takes seconds on a phone. */
-const LONGEST_EDIT = 600;
 const SPACE_IN_LETTERS = 0.5;
 const MARGIN = 0.05;
 const WORDS_PER_PLAIN_LINE = 20;
@@ -39,45 +36,11 @@ function layOutPlainly(typedLines: string[][]): TextBlock[] {
   });
 }
 
-/** A stretch of recognised words, and how many words now stand in its place. */
-interface Run {
-  blockCount: number;
-  wordCount: number;
-}
-
-function alignedRuns(recognised: string[], words: string[]): Run[] {
-  const changes = diffArrays(recognised, words, { maxEditLength: LONGEST_EDIT });
-  if (!changes) return [{ blockCount: recognised.length, wordCount: words.length }];
-  const runs: Run[] = [];
-  let edit: Run = { blockCount: 0, wordCount: 0 };
-  for (const { added, removed, count } of changes) {
-    if (added) edit.wordCount += count;
-    else if (removed) edit.blockCount += count;
-    else {
-      runs.push(edit, { blockCount: count, wordCount: count });
-      edit = { blockCount: 0, wordCount: 0 };
-    }
-  }
-  return [...runs, edit];
-}
-
-function wordsByBlock(blocks: TextBlock[], lines: string[][]): Map<TextBlock, string[]> {
-  const words = lines.flat();
-  const lineOfWord = lines.flatMap((line, number) => line.map(() => number));
-  const recognised = blocks.map((block) => block.text);
+function wordsByBlock(blocks: TextBlock[], edited: string[][]): Map<TextBlock, string[]> {
+  const recognised = linesOf(blocks).map((line) => line.map((block) => block.text));
+  const places = alignWords(recognised, edited);
   const held = new Map<TextBlock, string[]>(blocks.map((block) => [block, []]));
-  let firstBlock = 0;
-  let firstWord = 0;
-  for (const { blockCount, wordCount } of alignedRuns(recognised, words)) {
-    for (let step = 0; step < wordCount; step++) {
-      // An inserted word has no box of its own. It shares the previous word's, or the next word's if it starts a line.
-      const followsOn = lineOfWord[firstWord + step] === lineOfWord[firstWord - 1] || firstBlock === blocks.length;
-      const offset = blockCount === 0 && followsOn ? -1 : Math.floor((step * blockCount) / wordCount);
-      held.get(blocks[firstBlock + offset])?.push(words[firstWord + step]);
-    }
-    firstBlock += blockCount;
-    firstWord += wordCount;
-  }
+  edited.flat().forEach((word, index) => held.get(blocks[places[index]])?.push(word));
   return held;
 }
 

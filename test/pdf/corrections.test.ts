@@ -13,6 +13,24 @@ test('untouched words keep their boxes when a neighbour is deleted', () => {
   expect(correctedBlocks(blocks, 'एक तीन')).toEqual([blocks[0], blocks[2]]);
 });
 
+test.each(['यह वाक्य गुप्त है।\nविधालय बंद', 'बंद विधालय\nयह वाक्य गुप्त है।'])(
+  'a word corrected beside a deleted sentence keeps its box: %j',
+  (read) => {
+    const blocks = blocksFor(read);
+    const text = read.replace('यह वाक्य गुप्त है।', '').replace('विधालय', 'विद्यालय');
+    expect(correctedBlocks(blocks, text)).toContainEqual({
+      ...blocks.find((block) => block.text === 'विधालय'),
+      text: 'विद्यालय',
+    });
+  },
+);
+
+test('one article kept from a long page stays on its own words', () => {
+  const lines = upTo(200).map((line) => `क${line} ख${line} ग${line} घ${line} च${line}`);
+  const blocks = blocksFor(lines.join('\n'));
+  expect(correctedBlocks(blocks, lines.slice(50, 70).join('\n'))).toEqual(blocks.slice(250, 350));
+});
+
 test('removing line breaks moves no word', () => {
   const blocks = blocksFor('एक दो\nतीन चार');
   expect(correctedBlocks(blocks, 'एक दो तीन चार')).toEqual(blocks);
