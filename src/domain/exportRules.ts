@@ -8,13 +8,18 @@ export function exportObstacle(pages: PageSummary[]): string | null {
   return waiting > 0 ? `${countOf(waiting, 'page')} still to be read. You can export when reading finishes.` : null;
 }
 
+/** A failed page's text is not trusted, unless the user wrote or corrected it. */
+export function isImageOnly({ ocrStatus, hasText, edited }: PageSummary): boolean {
+  return !hasText || (ocrStatus === 'failed' && !edited);
+}
+
 /** What will be missing from the PDF. */
 export function pdfShortfalls(pages: PageSummary[]): string[] {
   const lost: number[] = [];
   const imageOnly: number[] = [];
-  for (const { position, ocrStatus, ocrError, hasText } of pages) {
-    if (ocrError === IMAGE_MISSING) lost.push(position + 1);
-    else if (ocrStatus === 'failed' || !hasText) imageOnly.push(position + 1);
+  for (const page of pages) {
+    if (page.ocrError === IMAGE_MISSING) lost.push(page.position + 1);
+    else if (isImageOnly(page)) imageOnly.push(page.position + 1);
   }
   const shortfalls: string[] = [];
   if (imageOnly.length > 0)

@@ -1,7 +1,7 @@
 import { withLatinDigits } from './digits';
 import { countOf } from './wording';
 
-export const MOST_PAGES_PER_IMPORT = 200;
+const MOST_PAGES_PER_IMPORT = 200;
 
 export type Parsed<Value> = { value: Value; error: null } | { value: null; error: string };
 

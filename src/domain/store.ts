@@ -77,7 +77,7 @@ export interface OcrStore {
   /** Queues a page again, with the user's leave to replace its edits. */
   rerun(page: PageKey): Promise<void>;
   /** Swaps in an image that the user turned, and reruns the page. */
-  rerunTurned(page: PageKey, image: TurnedImage): Promise<void>;
+  rerunTurned(page: PageSummary, image: TurnedImage): Promise<void>;
 }
 
 /**

@@ -14,6 +14,8 @@ import { ToastProvider } from '@/ui/Toast';
 import type { Workspace } from '@/work/workspace';
 import { useWorkspace, WorkspaceContext } from '@/work/WorkspaceContext';
 
+import { ErrorBoundary } from './ErrorBoundary';
+
 interface Props extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
   open(): Promise<Workspace>;
 }
@@ -52,7 +54,9 @@ export function Shell({ open, ...routing }: Props): ReactNode {
           />
         ) : (
           <WorkspaceContext value={opened.value}>
-            <ExpoRoot {...routing} wrapper={Overlays} />
+            <ErrorBoundary>
+              <ExpoRoot {...routing} wrapper={Overlays} />
+            </ErrorBoundary>
           </WorkspaceContext>
         )}
       </SafeAreaProvider>

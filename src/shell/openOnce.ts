@@ -1,5 +1,5 @@
 import type { Services } from '@/domain/services';
-import { openWorkspace, type Workspace } from '@/work/workspace';
+import { openWorkspace, reopenWorkspace, type Workspace } from '@/work/workspace';
 
 /**
  * Android mounts the app again whenever it recreates its window, while the old queue is still at work. So every mount
@@ -8,7 +8,8 @@ import { openWorkspace, type Workspace } from '@/work/workspace';
 export function openOnce(services: Services): () => Promise<Workspace> {
   let opening: Promise<Workspace> | null = null;
   return () => {
-    opening ??= openWorkspace(services).catch((error: unknown) => {
+    if (opening) return opening.then(reopenWorkspace);
+    opening = openWorkspace(services).catch((error: unknown) => {
       opening = null;
       throw error;
     });

@@ -86,6 +86,7 @@ export function createOcrStore(database: Database): OcrStore {
 
     rerunTurned: (page, image) =>
       database.write(async (transaction) => {
+        if (!(await stateOf(transaction, page))) throw new Error('The page has another image now.');
         await updatePage(transaction, page, { ...RERUN, ...imageColumns(image), turnedByUser: 1 });
         await replaceBlocks(transaction, page.id, []);
         await touchSession(transaction, page.sessionId);

@@ -7,7 +7,7 @@ import { radius, space, useColours } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-const ICONS = { tint: 'info', caution: 'alert-triangle', problem: 'alert-circle' } as const;
+const ICONS = { caution: 'alert-triangle', problem: 'alert-circle' } as const;
 
 interface Props {
   tone: keyof typeof ICONS;

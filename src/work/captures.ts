@@ -10,7 +10,7 @@ import { CAPTURES_FOLDER, type Resources } from './resources';
 
 export const FROM_CAMERA = { source: 'camera', sourcePdfName: null, sourcePdfPage: null, sizeInPoints: null } as const;
 
-interface Pending {
+export interface Pending {
   paths: string[];
   saving: { current: number; total: number } | null;
 }

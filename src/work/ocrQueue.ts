@@ -29,6 +29,7 @@ export class OcrQueue {
   }
 
   resume(): void {
+    this.isPaused = false;
     this.status.setState({ stalledBy: null });
     this.scheduleRun();
   }
@@ -44,7 +45,6 @@ export class OcrQueue {
     try {
       return await work();
     } finally {
-      this.isPaused = false;
       this.resume();
     }
   }

@@ -1,10 +1,9 @@
-import { IMAGE_MISSING } from '@/domain/page';
-import { Problem } from '@/domain/problem';
+import type { PageSummary } from '@/domain/page';
 import type { QuarterTurns } from '@/domain/recognition';
 import type { PageKey } from '@/domain/store';
 
 import { removeUnwantedFiles } from './housekeeping';
-import { checkImage, withTurnedImage } from './pageImages';
+import { withTurnedImage } from './pageImages';
 import type { Resources } from './resources';
 
 export async function deleteSession(resources: Resources, sessionId: string): Promise<void> {
@@ -17,10 +16,7 @@ export async function deletePage(resources: Resources, page: PageKey): Promise<v
   await removeUnwantedFiles(resources);
 }
 
-export async function rotatePage(resources: Resources, pageId: string, quarterTurns: QuarterTurns): Promise<void> {
-  const { store } = resources;
-  const page = await store.pages.summary(pageId);
-  if (!page) return;
-  if (!(await checkImage(resources, page))) throw new Problem(IMAGE_MISSING);
-  await withTurnedImage(resources, page, quarterTurns, (image) => store.ocr.rerunTurned(page, image));
+/** Turns the image that the user was looking at, and fails if OCR or another turn has replaced it since. */
+export function rotatePage(resources: Resources, page: PageSummary, quarterTurns: QuarterTurns): Promise<void> {
+  return withTurnedImage(resources, page, quarterTurns, (image) => resources.store.ocr.rerunTurned(page, image));
 }

@@ -24,3 +24,10 @@ export async function openWorkspace({ openStore, ...services }: Services): Promi
   queue.start();
   return { ...resources, captures, queue, exporter: new Exporter(resources) };
 }
+
+/** If Android recreated the window while the scanner was open, that scan never returns. This finishes it. */
+export async function reopenWorkspace(workspace: Workspace): Promise<Workspace> {
+  await workspace.captures.keep(await workspace.scanner.unclaimedCaptures());
+  workspace.queue.resume();
+  return workspace;
+}

@@ -2,8 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { openOnce } from '@/shell/openOnce';
 import { Shell } from '@/shell/Shell';
+import { openWorkspace } from '@/work/workspace';
 
 const SMALL_PHONE = {
   frame: { x: 0, y: 0, width: 360, height: 640 },
@@ -13,14 +13,14 @@ const SMALL_PHONE = {
 /** Starts the app on a test phone, drawn with React Native's own components rather than the browser's. */
 export async function renderApp(phone, location = '/') {
   await phone.kill();
-  const open = openOnce(phone.services());
+  const opening = openWorkspace(phone.services());
   render(
     <SafeAreaProvider initialMetrics={SMALL_PHONE}>
-      <Shell open={open} context={getMockContext('./app')} location={location} />
+      <Shell open={() => opening} context={getMockContext('./app')} location={location} />
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('heading');
-  return open().catch(() => null);
+  return opening.catch(() => null);
 }
 
 export const button = (name) => screen.findByRole('button', { name });

@@ -2,8 +2,9 @@ import { expect, test } from '@jest/globals';
 import sharp from 'sharp';
 
 import { describeSave } from '@/domain/saveReport';
+import { openOnce } from '@/shell/openOnce';
 
-import { capture, newSession, pageNumbers, scan, startWithSession, upTo } from '../support/actions';
+import { capture, newSession, pageNumbers, readingEnds, scan, startWithSession, upTo } from '../support/actions';
 import { fillLibrary } from '../support/fillLibrary';
 import { blankPicture, numberedPicture } from '../support/pictures';
 import { TestPhone } from '../support/testPhone';
@@ -99,6 +100,17 @@ test('after a kill, captures are pending again in order, even those still with t
   const destination = newSession();
   await app.captures.saveTo(destination);
   expect(await pageNumbers(app, destination.sessionId)).toEqual(upTo(12));
+});
+
+test('a scan that never returns, because the window was recreated, is collected and read', async () => {
+  const phone = new TestPhone();
+  const open = openOnce(phone.services());
+  void (await open()).queue.pauseWhile(() => new Promise(() => {}));
+  await phone.leaveInCache('scanner', [blankPicture()]);
+  const app = await open();
+  await app.captures.saveTo(newSession());
+  await readingEnds(app);
+  expect(await app.store.search('विद्यालय', 1)).toHaveLength(1);
 });
 
 test('discarding captures leaves no file', async () => {

@@ -76,6 +76,13 @@ test('a failed page is exported as image only', async () => {
   expect(await readWithPdfium(await share())).toEqual(['', READ_TEXT]);
 });
 
+test('text that the user typed on a failed page is exported', async () => {
+  const { store, page, share } = await startExporting(1);
+  await store.ocr.fail(page, 'No memory');
+  await store.pages.saveText(page, 'मैंने लिखा');
+  expect(await readWithPdfium(await share())).toEqual(['मैंने लिखा']);
+});
+
 test('a page that has lost its image keeps its place and its text', async () => {
   const { app, session, pages, share } = await startExporting(2);
   rmSync(app.files.documentUri(pages[0].imagePath));
@@ -125,6 +132,22 @@ test('a failed export names the page and leaves no file', async () => {
   expect(app.exporter.job.getState().failure).toBe("Page 2 couldn't be exported");
   expect(await exportFiles()).toEqual([]);
 });
+
+test.each([0, 30, 50])(
+  'a disk that fills after %i writes says "Storage full" and leaves no file',
+  async (writesThatFit) => {
+    const { app, share, exportFiles } = await startExporting(5);
+    const { create } = app.files;
+    let writes = 0;
+    function write() {
+      if (writes++ >= writesThatFit) throw new Error('write failed: ENOSPC');
+    }
+    app.files.create = async (uri) => ({ ...(await create(uri)), write });
+    await share();
+    expect(app.exporter.job.getState().failure).toBe('Storage full');
+    expect(await exportFiles()).toEqual([]);
+  },
+);
 
 test('a shared file stays for the app that it went to', async () => {
   const { share, exportFiles } = await startExporting(1);

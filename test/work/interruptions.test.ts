@@ -28,7 +28,7 @@ const recognizer = {
   }),
 };
 
-const read = (number) => ({ number, text: 'पाठ' });
+const read = (number) => ({ number, text: 'पाठ', isWide: true });
 
 /**
  * An afternoon's work. `done` is the book once a step is acknowledged. A step that is cut short leaves the book as it
@@ -48,7 +48,10 @@ const STEPS = [
       [1, 3, 2],
     ].map((order) => order.map(read)),
   },
-  { act: ({ app, pages }) => rotatePage(app, pages[ROTATED].id, 1), done: (book) => book },
+  {
+    act: ({ app, pages }) => rotatePage(app, pages[ROTATED], 1),
+    done: (book) => book.with(ROTATED, { ...book[ROTATED], isWide: false }),
+  },
   {
     act: ({ app, pages }) => app.store.pages.saveText(pages[EDITED], 'सुधार'),
     done: (book) => book.with(EDITED, { ...book[EDITED], text: 'सुधार' }),
@@ -127,7 +130,11 @@ async function recover(phone) {
   const files = [];
   for (const { id, position, imagePath, thumbnailPath } of await app.store.pages.list('book')) {
     const { info } = await sharp(app.files.documentUri(imagePath)).toBuffer({ resolveWithObject: true });
-    book[position] = { number: numberOf(info), text: (await app.store.pages.get(id)).text };
+    book[position] = {
+      number: numberOf(info),
+      isWide: info.width > info.height,
+      text: (await app.store.pages.get(id)).text,
+    };
     files.push(join('documents', imagePath), join('documents', thumbnailPath));
   }
   return { book, files: files.sort() };

@@ -68,7 +68,7 @@ test('a page that cannot be rendered stops the import and is named', async () =>
 test('rotating an imported page turns its paper size too', async () => {
   const app = await new TestPhone().start();
   const [page] = (await runImport(app)).pages;
-  await rotatePage(app, page.id, 3);
+  await rotatePage(app, page, 3);
   expect((await app.store.pages.get(page.id)).sizeInPoints).toEqual({ width: 300, height: 20 });
 });
 

@@ -25,16 +25,24 @@ test('a sideways scan is replaced by an upright image', async () => {
 
 test('a turn that the user made stays', async () => {
   const { app, store, page } = await startWithSession(new TestPhone({ recognizer }), [printedPage(SAMPLE_PAGES[0])]);
-  await rotatePage(app, page.id, 1);
+  await rotatePage(app, page, 1);
   await readingEnds(app);
   expect(await store.pages.get(page.id)).toMatchObject({ width: page.height, height: page.width, ocrStatus: 'done' });
 });
 
 test('a page rotated while it is being read is read again', async () => {
   const reading = await startReading(1);
-  await rotatePage(reading.app, reading.page.id, 1);
+  await rotatePage(reading.app, reading.page, 1);
   await reading.recognizer.answer('पुराना');
   await reading.recognizer.answer('नया');
   await readingEnds(reading.app);
   expect((await reading.store.pages.get(reading.page.id)).text).toBe('नया');
+});
+
+test('a page that OCR put right behind the menu is not turned a second time', async () => {
+  const reading = await startReading(1);
+  await reading.recognizer.answer('सीधा', 1);
+  await readingEnds(reading.app);
+  await expect(rotatePage(reading.app, reading.page, 1)).rejects.toThrow();
+  expect(await reading.store.pages.get(reading.page.id)).toMatchObject({ width: reading.page.height, text: 'सीधा' });
 });

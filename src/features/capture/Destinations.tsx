@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { describeSession, roomIn, titleError, titleForScan, type Destination, type Session } from '@/domain/session';
+import { describeSession, roomIn, titleError, type Destination, type Session } from '@/domain/session';
 import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -17,6 +17,8 @@ import { useWorkspace } from '@/work/WorkspaceContext';
 interface Props {
   capturePaths: string[];
   notice: ReactNode;
+  title: string;
+  onChangeTitle(title: string): void;
   onChoose(destination: Destination): void;
 }
 
@@ -27,11 +29,10 @@ function describeFit(session: Session, pageCount: number): string {
 }
 
 /** A new session first, then the existing ones. */
-export function Destinations({ capturePaths, notice, onChoose }: Props): ReactNode {
+export function Destinations({ capturePaths, notice, title, onChangeTitle, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { files, system } = useWorkspace();
   const sessions = useSessions() ?? [];
-  const [title, setTitle] = useState(() => titleForScan(new Date()));
   const error = titleError(title);
 
   const newSession = (
@@ -39,7 +40,7 @@ export function Destinations({ capturePaths, notice, onChoose }: Props): ReactNo
       {notice}
       <View style={styles.naming}>
         <Thumbnail uri={files.documentUri(capturePaths[0])} />
-        <Field grows label="Title" value={title} error={error} onChangeText={setTitle} selectTextOnFocus />
+        <Field grows label="Title" value={title} error={error} onChangeText={onChangeTitle} selectTextOnFocus />
       </View>
       <Button
         icon="plus"

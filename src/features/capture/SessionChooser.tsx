@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { describeSave, type SaveReport } from '@/domain/saveReport';
-import type { Destination } from '@/domain/session';
+import { titleForScan, type Destination } from '@/domain/session';
 import { countOf } from '@/domain/wording';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -31,6 +31,7 @@ export function SessionChooser({ firstChoice, close }: Props): ReactNode {
   const { confirm } = useDialogs();
   const { attempt } = useToasts();
   const { paths, saving } = useStore(captures.pending);
+  const [title, setTitle] = useState(() => titleForScan(new Date()));
   const [shortfall, setShortfall] = useState<SaveReport | null>(null);
   const pages = countOf(paths.length, 'page');
 
@@ -79,7 +80,7 @@ export function SessionChooser({ firstChoice, close }: Props): ReactNode {
   );
   return (
     <Sheet title={`Save ${pages}`} onDismiss={askToDiscard}>
-      <Destinations capturePaths={paths} notice={notice} onChoose={saveTo} />
+      <Destinations capturePaths={paths} notice={notice} title={title} onChangeTitle={setTitle} onChoose={saveTo} />
     </Sheet>
   );
 }

@@ -66,18 +66,21 @@ export function useAddPages({ sessionId, importPdf }: Options): { scan(): void; 
 
   async function capture(collect: () => Promise<void>): Promise<void> {
     if (isCapturing.current) return;
+    if (captures.paths.length > 0) {
+      await inform({
+        title: "Your last scan isn't saved",
+        message: "Save or discard it first, so that the two don't get mixed.",
+      });
+      return chooseSession();
+    }
     isCapturing.current = true;
     await attempt("The camera couldn't be opened", async () => {
-      if (!(await scanner.requestCameraAccess()))
-        return router.navigate({ pathname: '/camera-denied', params: { sessionId } });
-      const leftOver = captures.paths.length;
       // Android kills a busy background app first, and the scanner's result would go with it.
-      await queue.pauseWhile(collect);
-      // Captures left from an earlier scan may belong elsewhere, so the user is asked.
-      if (captures.paths.length > leftOver)
-        await chooseSession({ openSessionId: sessionId, savesAtOnce: leftOver === 0 });
+      if (await scanner.requestCameraAccess()) await queue.pauseWhile(collect);
+      else router.navigate({ pathname: '/camera-denied', params: { sessionId } });
     });
     isCapturing.current = false;
+    if (captures.paths.length > 0) await chooseSession(sessionId);
   }
 
   const scan = (): void => void capture(scanOrOfferPhotos);

@@ -33,7 +33,9 @@ export function usePageMenu(page: PageSummary, pageCount: number): () => void {
 
   async function rotate(quarterTurns: QuarterTurns): Promise<void> {
     if (page.edited && !(await confirm({ ...REPLACE_EDITS_QUESTION, confirmLabel: 'Rotate and re-run OCR' }))) return;
-    await attempt("The page couldn't be rotated", () => rotatePage(workspace, page.id, quarterTurns));
+    await attempt("The page wasn't rotated. Check it, and try again if needed", () =>
+      rotatePage(workspace, page, quarterTurns),
+    );
   }
 
   async function remove(): Promise<void> {

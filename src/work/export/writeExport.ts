@@ -1,3 +1,4 @@
+import { isImageOnly } from '@/domain/exportRules';
 import { mostCommonLanguage } from '@/domain/language';
 import type { Page, PageSummary } from '@/domain/page';
 import { explain, Problem } from '@/domain/problem';
@@ -50,13 +51,12 @@ async function startPdfExport(resources: Resources, request: ExportRequest, file
     async addPage(page) {
       const imageUri = files.documentUri(page.imagePath);
       const jpeg = (await files.exists(imageUri)) ? await jpegAtChosenQuality(imageUri) : null;
-      const isImageOnly = jpeg !== null && page.ocrStatus === 'failed';
       await pdf.addPage({
         jpeg,
         size: page,
         sizeInPoints: page.sizeInPoints,
         blocks: await store.pages.blocks(page.id),
-        text: isImageOnly ? '' : page.text,
+        text: jpeg && isImageOnly(page) ? '' : page.text,
       });
     },
     finish: pdf.finish,
