@@ -73,13 +73,14 @@ function placeLine(line: TextBlock[], image: Rectangle): PlacedWord[] {
   });
 }
 
+/** On a tilted page a line can start level with the end of the last one. Then its first word steps aside. */
 function clearOf(previous: PlacedWord | undefined, line: PlacedWord[]): PlacedWord[] {
   const [first] = line;
   if (!previous || first.left >= previous.left + previous.width) return line;
   const clearance = LINE_CLEARANCE * Math.max(first.fontSize, previous.fontSize);
   const below = previous.baseline - first.baseline;
   if (Math.abs(below) >= clearance) return line;
-  return line.map((word) => ({ ...word, baseline: word.baseline - (clearance - below) }));
+  return [{ ...first, baseline: previous.baseline + (below > 0 ? -clearance : clearance) }, ...line.slice(1)];
 }
 
 export function placeWords(blocks: TextBlock[], image: Rectangle): PlacedWord[] {
