@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { drawPage, recognize } from './pages';
+import { drawPage, RAIN, readLines, recognize, SCHOOL, write } from './pages';
 
 /** Sky, a fence and a tangle of leaves and twigs. */
 function garden(seed: number) {
@@ -30,6 +30,34 @@ test.each([
   expect(await recognize(drawPage(width, height))).toEqual({ blocks: [], quarterTurns: 0 });
 });
 
-test.each([2, 3])('finds nothing in picture %i', async (seed) => {
+test.each([1, 2, 3])('finds nothing in picture %i', async (seed) => {
   expect(await recognize(garden(seed))).toEqual({ blocks: [], quarterTurns: 0 });
+});
+
+test('makes no words of a frame, a rule or a border of ornaments', async () => {
+  const page = drawPage(900, 600, (pen) => {
+    pen.lineWidth = 3;
+    pen.strokeRect(20, 20, 860, 560);
+    pen.fillRect(80, 420, 700, 3);
+    for (let x = 60; x < 850; x += 22) {
+      pen.beginPath();
+      pen.arc(x, 70, 13, 0.5, 5.5);
+      pen.stroke();
+      pen.strokeRect(x, 500, 22, 26);
+    }
+    write(pen, SCHOOL, 80, 170);
+  });
+
+  expect(await readLines(page)).toEqual(SCHOOL);
+});
+
+test('ignores print that shows through from the other side', async () => {
+  const page = drawPage(900, 700, (pen) => {
+    write(pen, SCHOOL, 200, 120);
+    pen.setTransform(-1, 0, 0, 1, 900, 0);
+    pen.filter = 'blur(1px) opacity(18%)';
+    write(pen, [...RAIN, ...RAIN], 200, 140);
+  });
+
+  expect(await readLines(page)).toEqual(SCHOOL);
 });
