@@ -7,8 +7,7 @@ import { traceAsItLies, traceUpright } from './orientation';
 import { isText, readLine, type ReadLine, type Word } from './readLine';
 import type { Runtime } from './runtime';
 
-/** A ring or a twig in a photograph can pass for one letter, but hardly for two in a row. */
-const TWO_LETTERS = /[0-9A-Za-z\u0901-\u0963०-९]{2}/;
+const SURE = 0.95;
 
 /** Loads the models on first use. A load that fails is tried again for the next page. */
 export function createRecognizer(runtime: Runtime): Recognizer {
@@ -29,13 +28,20 @@ export function createRecognizer(runtime: Runtime): Recognizer {
       const read: ReadLine[] = [];
       for (const line of lines) read.push(await readLine(page, line));
 
-      const blocks = inReadingOrder(read.filter(isText))
+      const text = read.filter(isText);
+      if (text.every(couldBeScrap)) return { blocks: [], quarterTurns: 0 };
+
+      const blocks = inReadingOrder(text)
         .map(wordsOfRow)
         .flatMap((words, line) => words.map((word) => blockOf(word, line, page)));
-      const hasText = blocks.some(({ text }) => TWO_LETTERS.test(text));
-      return hasText ? { blocks, quarterTurns: page.quarterTurns } : { blocks: [], quarterTurns: 0 };
+      return { blocks, quarterTurns: page.quarterTurns };
     },
   };
+}
+
+/** A ring or a twig in a photograph can pass for a letter or two, so a page with nothing more has no text. */
+function couldBeScrap({ letters, confidence }: ReadLine): boolean {
+  return letters === 1 || (letters === 2 && confidence < SURE);
 }
 
 /** Dots that stand alone in a row of several parts are the ends of a leader that joins them. */
