@@ -28,7 +28,8 @@ module.exports = {
     { ...onNode, displayName: 'phone', testMatch: ['<rootDir>/test/phone/*.test.ts'] },
     {
       displayName: 'screens',
-      moduleNameMapper,
+      // The preset would pick uuid's ES module, which Jest cannot load.
+      moduleNameMapper: { ...moduleNameMapper, '^uuid$': require.resolve('uuid') },
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/screens/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 
 import type { PageImage } from '@/domain/page';
 import type { TextBlock } from '@/domain/recognition';
@@ -17,9 +17,9 @@ export const FILLED_PAGE_SIZE = { width: 2100, height: 2970 };
 
 /** Makes a session of read pages straight through the store, for tests and benchmarks that need hundreds. */
 export async function fillSession(store: Store, { title, pageCount, blocksAt, writeImage }: Filling): Promise<string> {
-  const sessionId = randomUUID();
+  const sessionId = v7();
   for (let position = 0; position < pageCount; position++) {
-    const id = randomUUID();
+    const id = v7();
     const image = { ...FILLED_PAGE_SIZE, imagePath: `pages/${id}.jpg`, thumbnailPath: `pages/${id}.thumbnail.jpg` };
     await writeImage?.(image, position);
     await store.pages.add({ sessionId, newTitle: title }, { ...image, ...FROM_CAMERA, id, language: 'hi' });

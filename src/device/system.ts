@@ -1,12 +1,12 @@
 import { getRandomBytes } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { BackHandler, Linking } from 'react-native';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
 import type { System } from '@/domain/services';
 
-// Hermes has no global `crypto` for uuid to draw on.
-const newId = (): string => v4({ random: getRandomBytes(16) });
+// Ids in time order keep a session's pages together in the database's indexes. Hermes has no global `crypto`.
+const newId = (): string => v7({ random: getRandomBytes(16) });
 
 export const system: System = {
   newId,
