@@ -2,16 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { appendFileSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+
 import sharp from 'sharp';
+
 import { type Recognition, textOf } from '@/domain/recognition';
-import { startPdf } from '@/pdf/pdfWriter';
-import { createNodeRecognizer, openImage } from './node/recognizer';
+import { JPEG_QUALITIES } from '@/domain/settings';
+import { startPdf, type PdfWriter } from '@/pdf/pdfWriter';
+
+import { encodeJpeg } from './node/images';
+import { createNodeRecognizer } from './node/recognizer';
 
 const USAGE = 'Usage: npm run -s read-pages -- <pages folder> <out folder> [--pdf <file>] [--threads <n>]';
 const IMAGE_ENDING = /\.(jpe?g|png)$/i;
 const LANGUAGE = 'other';
-
-type Pdf = ReturnType<typeof startPdf>;
 
 interface Job {
   pagesFolder: string;
@@ -52,19 +55,14 @@ function createFile(path: string, text: string): void {
   writeFileSync(path, text);
 }
 
-function createPdf(path: string, title: string): Pdf {
+function createPdf(path: string, title: string): PdfWriter {
   createFile(path, '');
   const write = (bytes: Uint8Array): void => appendFileSync(path, bytes);
   return startPdf(write, { title, language: LANGUAGE, pageSize: 'original', id: randomUUID(), createdAt: new Date() });
 }
 
-async function addPage(pdf: Pdf, imagePath: string, { blocks, quarterTurns }: Recognition): Promise<void> {
-  const { data: jpeg, info } = await openImage(imagePath)
-    .rotate(90 * quarterTurns)
-    .toColourspace('srgb')
-    .jpeg({ quality: 85 })
-    .toBuffer({ resolveWithObject: true });
-  const size = { width: info.width, height: info.height };
+async function addPage(pdf: PdfWriter, imagePath: string, { blocks, quarterTurns }: Recognition): Promise<void> {
+  const { jpeg, size } = await encodeJpeg(imagePath, { quality: JPEG_QUALITIES.medium, quarterTurns });
   await pdf.addPage({ jpeg, size, sizeInPoints: null, blocks, text: textOf(blocks) });
 }
 
@@ -75,7 +73,7 @@ async function readPages(): Promise<void> {
   if (threads) sharp.concurrency(threads);
   const recognizer = createNodeRecognizer({ threads });
   const textNames = new Set<string>();
-  let pdf: Pdf | undefined;
+  let pdf: PdfWriter | undefined;
 
   for (const image of images) {
     try {

@@ -1,21 +1,29 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { UnreadableImageError, type Images, type JpegOptions } from '@/domain/services';
 import type { Size } from '@/domain/size';
 
 import { withFolders } from './files';
 
+// Each image is opened once, so a cache would only hold memory, and files that have since changed.
+sharp.cache(false);
+
+/** The image as a viewer shows it: turned as its EXIF says, and on white where it is transparent. */
+export function openImage(path: string): Sharp {
+  return sharp(path, { autoOrient: true, failOn: 'truncated' }).flatten({ background: 'white' });
+}
+
 export async function encodeJpeg(
   path: string,
   { quality, longestSide, quarterTurns = 0 }: JpegOptions,
 ): Promise<{ jpeg: Buffer; size: Size }> {
   try {
-    const { data, info } = await sharp(await readFile(path), { autoOrient: true })
+    const { data, info } = await openImage(path)
       .rotate(90 * quarterTurns)
       .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
+      .toColourspace('srgb')
       .jpeg({ quality: Math.round(100 * quality) })
       .toBuffer({ resolveWithObject: true });
     return { jpeg: data, size: { width: info.width, height: info.height } };

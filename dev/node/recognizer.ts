@@ -1,9 +1,12 @@
 import { join } from 'node:path';
+
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import sharp, { type Sharp } from 'sharp';
+
 import type { Recognizer } from '@/domain/recognition';
 import { createRecognizer } from '@/recognition/recognizer';
 import type { Runtime } from '@/recognition/runtime';
+
+import { openImage } from './images';
 
 const MODELS = join(__dirname, '../../assets/models');
 
@@ -12,14 +15,7 @@ export interface NodeOptions {
   threads?: number;
 }
 
-/** The image as a viewer shows it: turned as its EXIF says, and on white where it is transparent. */
-export function openImage(path: string): Sharp {
-  return sharp(path, { autoOrient: true, failOn: 'truncated' }).flatten({ background: 'white' });
-}
-
 export function createNodeRuntime({ threads = 0 }: NodeOptions = {}): Runtime {
-  // Each image is opened once, so a cache would only hold memory, and files that have since changed.
-  sharp.cache(false);
   return {
     Tensor,
     loadModel: (name, options) =>

@@ -21,6 +21,6 @@ export function shrunkToFit(size: Size, longestSide: number): Size {
   return inWholePixels(scaled(size, Math.min(1, longestSide / longSide(size))));
 }
 
-export function turned(size: Size, quarterTurns: QuarterTurns): Size {
-  return quarterTurns % 2 === 0 ? size : { width: size.height, height: size.width };
+export function turned({ width, height }: Size, quarterTurns: QuarterTurns): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 }

@@ -1,3 +1,4 @@
+import { clamp, median } from '@/domain/numbers';
 import { linesOf, type TextBlock } from '@/domain/recognition';
 
 import { ASCENT, DESCENT, UNITS_PER_EM } from './fontProgram';
@@ -30,14 +31,6 @@ export interface PlacedWord {
   baseline: number;
   width: number;
   fontSize: number;
-}
-
-function median(values: number[]): number {
-  return values.sort((first, second) => first - second)[Math.floor(values.length / 2)];
-}
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
 }
 
 function placeLine(line: TextBlock[], image: Rectangle): PlacedWord[] {

@@ -1,6 +1,8 @@
-import { boxAround, lengthInBodies, type Line, pointAlong, type Size } from './geometry';
+import { sum } from '@/domain/numbers';
+import type { Size } from '@/domain/size';
+
+import { boxAround, lengthInBodies, type Line, pointAlong } from './geometry';
 import type { LineMap, Page } from './models';
-import { sum } from './numbers';
 import { isText, legibilityOf, readLine } from './readLine';
 import { traceLines } from './traceLines';
 

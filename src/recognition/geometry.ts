@@ -1,14 +1,10 @@
+import { clamp } from '@/domain/numbers';
 import type { QuarterTurns } from '@/domain/recognition';
-import { clamp } from './numbers';
+import type { Size } from '@/domain/size';
 
 export interface Point {
   x: number;
   y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface Box {
@@ -24,10 +20,6 @@ export interface Line {
   centre: Point[];
   /** The height from its baseline to the top of its headline: the unit in which layout is measured. */
   body: number;
-}
-
-export function turnedSize({ width, height }: Size, turns: QuarterTurns): Size {
-  return turns % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 
 /** Where a point of the upright page is on an image that needs `turns` to stand upright. */

@@ -1,6 +1,9 @@
-import type { QuarterTurns } from '@/domain/recognition';
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
-import { type Box, boxAround, type Point, pointOnImage, type Size, turnedSize } from './geometry';
+
+import type { QuarterTurns } from '@/domain/recognition';
+import { turned, type Size } from '@/domain/size';
+
+import { type Box, boxAround, type Point, pointOnImage } from './geometry';
 import type { LetterOdds } from './letterOdds';
 import type { GreyImage, Runtime } from './runtime';
 
@@ -71,13 +74,13 @@ export async function loadModels(runtime: Runtime): Promise<OpenPage> {
     const page = pixelsOf(image);
     const onImage = (point: Point): Point => pointOnImage(point, image, quarterTurns);
     return {
-      ...turnedSize(image, quarterTurns),
+      ...turned(image, quarterTurns),
       quarterTurns,
       letterOdds,
 
       async mapLines(part, view) {
         const window = boxAround([onImage({ x: part.left, y: part.top }), onImage({ x: part.right, y: part.bottom })]);
-        const size = turnedSize(view, quarterTurns);
+        const size = turned(view, quarterTurns);
         const { core, bodies, votes } = await finder.run({
           page,
           window: integers(...[window.top, window.left, window.bottom, window.right].map(Math.round)),

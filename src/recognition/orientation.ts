@@ -1,7 +1,8 @@
+import { sum } from '@/domain/numbers';
 import type { QuarterTurns } from '@/domain/recognition';
+
 import { findLines, firstLook } from './findLines';
 import type { Line } from './geometry';
-import { sum } from './numbers';
 import type { Page } from './models';
 import { legibilityOf } from './readLine';
 

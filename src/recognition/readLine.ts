@@ -1,7 +1,8 @@
+import { sum } from '@/domain/numbers';
+
 import { decode } from './decode';
 import { type Box, boxAround, frameOf, lengthInBodies, type Line } from './geometry';
 import type { Page } from './models';
-import { sum } from './numbers';
 import { wordsOf } from './words';
 
 export interface Word {

@@ -1,6 +1,7 @@
+import { clamp } from '@/domain/numbers';
 import type { Recognizer, TextBlock } from '@/domain/recognition';
-import { type Size } from './geometry';
-import { clamp } from './numbers';
+import type { Size } from '@/domain/size';
+
 import { inReadingOrder } from './layout/readingOrder';
 import { loadModels, type OpenPage } from './models';
 import { traceAsItLies, traceUpright } from './orientation';

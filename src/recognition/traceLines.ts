@@ -1,6 +1,8 @@
-import type { Line, Point, Size } from './geometry';
+import { sum } from '@/domain/numbers';
+import type { Size } from '@/domain/size';
+
+import type { Line, Point } from './geometry';
 import type { LineMap } from './models';
-import { sum } from './numbers';
 import { regionsOf, type Run, withoutBridges } from './regions';
 
 /** A region cut into upright slices, each about a letter wide. All in cells of the map. */

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/numbers';
 import { Problem } from '@/domain/problem';
 import type { TextBlock } from '@/domain/recognition';
 import { parseTitle, roomIn, SESSION_FULL, type Destination } from '@/domain/session';
@@ -51,7 +52,7 @@ async function movePage(transaction: Transaction, page: PageKey, position: numbe
   );
   if (!current) return;
   const from = current.position;
-  const to = Math.max(0, Math.min(position, current.pageCount - 1));
+  const to = clamp(position, 0, current.pageCount - 1);
   await transaction.run(
     'UPDATE pages SET position = position + ? WHERE sessionId = ? AND position BETWEEN ? AND ?',
     Math.sign(from - to),

@@ -1,3 +1,5 @@
+import { sum } from '@/domain/numbers';
+
 import { CAPTURES_FOLDER, EXPORTS_FOLDER, PAGES_FOLDER, type Resources } from './resources';
 
 /** Removing a file blocks the JavaScript thread, so a book's worth goes in batches. */
@@ -45,5 +47,5 @@ export async function sweepAfterRestart(resources: Resources): Promise<void> {
 export async function storageUsed({ store, files }: Resources): Promise<number> {
   const folders = [files.documentUri(PAGES_FOLDER), files.documentUri(CAPTURES_FOLDER), files.cacheUri(EXPORTS_FOLDER)];
   const sizes = await Promise.all([store.bytesUsed(), ...folders.map((folder) => files.folderBytes(folder))]);
-  return sizes.reduce((sum, size) => sum + size);
+  return sum(sizes);
 }

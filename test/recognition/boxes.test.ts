@@ -1,4 +1,5 @@
 import type { TextBlock } from '@/domain/recognition';
+
 import { drawPage, recognize, write } from './pages';
 
 const WORDS = 'हमारे गाँव में एक छोटा विद्यालय व पुस्तकालय है'.split(' ');

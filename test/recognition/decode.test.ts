@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
+
 import { decode } from '@/recognition/decode';
 import type { LetterOdds } from '@/recognition/letterOdds';
 import { loadModels } from '@/recognition/models';
 import { spell } from '@/recognition/syllables';
+
 import alphabet from '../../assets/models/alphabet.json';
 import { createNodeRuntime } from '../../dev/node/recognizer';
 

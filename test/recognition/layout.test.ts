@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { inReadingOrder } from '@/recognition/layout/readingOrder';
 
 const BODY = 10;

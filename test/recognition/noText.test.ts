@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { drawPage, RAIN, readLines, recognize, SCHOOL, write } from './pages';
 
 /** Sky, a fence and a tangle of leaves and twigs. */

@@ -1,4 +1,5 @@
 import { textOf } from '@/domain/recognition';
+
 import { pageOf, recognize, SCHOOL } from './pages';
 
 test.each([0, 1, 2, 3])('reads a page that needs %i quarter turns, and says so', async (turns) => {

@@ -1,9 +1,12 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
 import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import sharp, { type Sharp } from 'sharp';
+
 import { type RecognitionOptions, textOf } from '@/domain/recognition';
+
 import { createNodeRecognizer } from '../../dev/node/recognizer';
 
 GlobalFonts.registerFromPath(

@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { PDFDocument } from 'pdf-lib/cjs';
+
 import { pageOf, RAIN, SCHOOL, scratchFolder } from './pages';
 
 let folder: string;

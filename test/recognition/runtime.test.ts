@@ -1,7 +1,10 @@
 import { join } from 'node:path';
+
 import type { TensorConstructor } from 'onnxruntime-common';
+
 import { textOf } from '@/domain/recognition';
 import { createRecognizer } from '@/recognition/recognizer';
+
 import { createNodeRuntime } from '../../dev/node/recognizer';
 import { pageOf, SCHOOL, scratchFolder } from './pages';
 

@@ -1,5 +1,6 @@
+import { median, sum } from '@/domain/numbers';
+
 import { lengthInBodies } from '../geometry';
-import { median, sum } from '../numbers';
 import { areLevel, dropBetween, type Piece, rowsOf, stacksOf } from './pieces';
 
 // In bodies.

@@ -1,5 +1,6 @@
+import { clamp, sum } from '@/domain/numbers';
+
 import { type Line, pointAlong, spanOf } from '../geometry';
-import { clamp, sum } from '../numbers';
 
 /** A line once the page's tilt is taken out: a line of prose, a table's cell or a lone number. */
 export interface Piece extends Line {
@@ -25,11 +26,11 @@ export function levelled(lines: Line[]): Piece[] {
   });
 }
 
-export function topToBottom(pieces: Piece[]): Piece[] {
+function topToBottom(pieces: Piece[]): Piece[] {
   return [...pieces].sort((a, b) => a.middle - b.middle);
 }
 
-export function leftToRight(pieces: Piece[]): Piece[] {
+function leftToRight(pieces: Piece[]): Piece[] {
   return [...pieces].sort((a, b) => a.left - b.left);
 }
 

@@ -1,4 +1,5 @@
-import { median } from '../numbers';
+import { median } from '@/domain/numbers';
+
 import { dropBetween, type Piece, rowsOf, stacksOf } from './pieces';
 
 const FEWEST_COLUMNS = 3;

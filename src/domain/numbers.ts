@@ -7,5 +7,5 @@ export function sum(values: number[]): number {
 }
 
 export function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1];
+  return [...values].sort((first, second) => first - second)[values.length >> 1];
 }
