@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 
 import sharp from 'sharp';
 
+import { messageOf } from '@/domain/problem';
 import { type Recognition, textOf } from '@/domain/recognition';
 import { JPEG_QUALITIES } from '@/domain/settings';
 import { startPdf, type PdfWriter } from '@/pdf/pdfWriter';
@@ -89,10 +90,6 @@ async function readPages(): Promise<void> {
     }
   }
   pdf?.finish();
-}
-
-function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }
 
 function fail(message: string): void {

@@ -10,7 +10,7 @@ interface Filling {
   pageCount: number;
   blocksAt(position: number): TextBlock[];
   /** Without this, the pages have no image files. */
-  writeImage?(image: PageImage, position: number): Promise<void>;
+  writeImage?(image: PageImage): Promise<void>;
 }
 
 export const FILLED_PAGE_SIZE = { width: 2100, height: 2970 };
@@ -21,7 +21,7 @@ export async function fillSession(store: Store, { title, pageCount, blocksAt, wr
   for (let position = 0; position < pageCount; position++) {
     const id = v7();
     const image = { ...FILLED_PAGE_SIZE, imagePath: `pages/${id}.jpg`, thumbnailPath: `pages/${id}.thumbnail.jpg` };
-    await writeImage?.(image, position);
+    await writeImage?.(image);
     await store.pages.add({ sessionId, newTitle: title }, { ...image, ...FROM_CAMERA, id, language: 'hi' });
     const page = await store.pages.summary(id);
     if (page) await store.ocr.finish(page, blocksAt(position));

@@ -8,6 +8,10 @@ export function isOutOfSpace(error: unknown): boolean {
   return /ENOSPC|no space left|out of space|enough space|disk is full/i.test(String(error));
 }
 
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 export function explain<Fallback>(error: unknown, fallback: Fallback): string | Fallback {
   if (error instanceof Problem) return error.message;
   return isOutOfSpace(error) ? STORAGE_FULL : fallback;

@@ -1,5 +1,5 @@
 import { sum } from '@/domain/numbers';
-import type { Size } from '@/domain/size';
+import { longSide, type Size } from '@/domain/size';
 
 import { boxAround, lengthInBodies, type Line, pointAlong } from './geometry';
 import type { LineMap, Page } from './models';
@@ -24,18 +24,18 @@ const MOST_PIXELS_AT_ONCE = 1_200_000;
 const BAND_OVERLAP = 64;
 
 export function firstLook(page: Page): Promise<Look> {
-  return look(page, Math.min(1, FIRST_SIDE / longSideOf(page)));
+  return look(page, Math.min(1, FIRST_SIDE / longSide(page)));
 }
 
 /** Looks again, closer or from further off, until both the page's smallest print and its largest are in focus. */
 export async function findLines(page: Page, first: Look): Promise<Line[]> {
-  const distant = await look(page, Math.min(first.zoom / 3, DISTANT_SIDE / longSideOf(page)));
+  const distant = await look(page, Math.min(first.zoom / 3, DISTANT_SIDE / longSide(page)));
   const lines = await withGiants(page, first, distant.lines);
   if (lines.length === 0) return [];
 
   const body = smallBodyOf(lines);
   if (body * first.zoom >= BODY.least && body * first.zoom <= BODY.most) return lines;
-  return withGiants(page, await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSideOf(page))), lines);
+  return withGiants(page, await look(page, Math.min(BODY.ideal / body, LONGEST_SIDE / longSide(page))), lines);
 }
 
 /** The body that a tenth of the letters are smaller than. */
@@ -89,8 +89,4 @@ async function mapInBands(page: Page, view: Size): Promise<LineMap> {
     map.votes = map.votes.map((votes, turns) => votes + band.votes[turns]);
   }
   return map;
-}
-
-function longSideOf({ width, height }: Size): number {
-  return Math.max(width, height);
 }

@@ -1,18 +1,14 @@
 import { KEEPS_INTERRUPTING, MOST_INTERRUPTED_ATTEMPTS, type PageSummary } from '@/domain/page';
 import { textOf, type TextBlock } from '@/domain/recognition';
-import type { OcrStore, TurnedImage } from '@/domain/store';
+import type { OcrStore } from '@/domain/store';
 
-import type { Database, SqlValue, Transaction } from './database';
-import { replaceText, SUMMARY_COLUMNS, toSummary, updatePage, type PageRow } from './pageRows';
+import type { Database, Transaction } from './database';
+import { replaceText, SUMMARY_COLUMNS, toColumns, toSummary, updatePage, type PageRow } from './pageRows';
 import { touchSession } from './sessionStore';
 
 const IS_WAITING = "ocrStatus IN ('queued', 'processing')";
 const CLEAN_SLATE = { ocrError: null, interruptedAttempts: 0, mayReplaceEdits: 0 };
 const RERUN = { ...CLEAN_SLATE, ocrStatus: 'queued', mayReplaceEdits: 1 };
-
-function imageColumns({ sizeInPoints, ...image }: TurnedImage): Record<string, SqlValue> {
-  return { ...image, widthInPoints: sizeInPoints?.width ?? null, heightInPoints: sizeInPoints?.height ?? null };
-}
 
 async function replaceBlocks(transaction: Transaction, pageId: string, blocks: TextBlock[]): Promise<void> {
   await transaction.run('REPLACE INTO textBlocks (pageId, blocks) VALUES (?, ?)', pageId, JSON.stringify(blocks));
@@ -61,7 +57,7 @@ export function createOcrStore(database: Database): OcrStore {
       database.write(async (transaction) => {
         const state = await stateOf(transaction, page);
         if (!state) return;
-        const image = upright && imageColumns(upright);
+        const image = upright && toColumns(upright);
         await updatePage(transaction, page, { ...CLEAN_SLATE, ...image, ocrStatus: 'done', edited: state.keepsEdits });
         await replaceBlocks(transaction, page.id, blocks);
         if (!state.keepsEdits) await replaceText(transaction, page.id, textOf(blocks));
@@ -87,7 +83,7 @@ export function createOcrStore(database: Database): OcrStore {
     rerunTurned: (page, image) =>
       database.write(async (transaction) => {
         if (!(await stateOf(transaction, page))) throw new Error('The page has another image now.');
-        await updatePage(transaction, page, { ...RERUN, ...imageColumns(image), turnedByUser: 1 });
+        await updatePage(transaction, page, { ...RERUN, ...toColumns(image), turnedByUser: 1 });
         await replaceBlocks(transaction, page.id, []);
         await touchSession(transaction, page.sessionId);
       }),

@@ -1,6 +1,6 @@
 import { asStoredText, type PageSummary } from '@/domain/page';
 import { fold } from '@/domain/search/fold';
-import type { PageKey } from '@/domain/store';
+import type { PageKey, TurnedImage } from '@/domain/store';
 
 import type { SqlValue, Transaction } from './database';
 
@@ -25,6 +25,11 @@ export function toSummary({ widthInPoints, heightInPoints, ...row }: PageRow): P
     edited: row.edited === 1,
     hasText: row.hasText === 1,
   };
+}
+
+/** The columns of a whole page, or of its image alone. */
+export function toColumns({ sizeInPoints, ...fields }: TurnedImage): Record<string, SqlValue> {
+  return { ...fields, widthInPoints: sizeInPoints?.width ?? null, heightInPoints: sizeInPoints?.height ?? null };
 }
 
 /** Sets columns of one page and announces it. Returns false if the page is gone. */

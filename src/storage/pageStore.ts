@@ -5,7 +5,7 @@ import { parseTitle, roomIn, SESSION_FULL, type Destination } from '@/domain/ses
 import type { NewPage, PageKey, PageStore } from '@/domain/store';
 
 import type { Database, Transaction } from './database';
-import { replaceText, SUMMARY_COLUMNS, toSummary, updatePage, type PageRow } from './pageRows';
+import { replaceText, SUMMARY_COLUMNS, toColumns, toSummary, updatePage, type PageRow } from './pageRows';
 import { touchSession } from './sessionStore';
 
 async function addPage(transaction: Transaction, { sessionId, newTitle }: Destination, page: NewPage): Promise<void> {
@@ -26,15 +26,8 @@ async function addPage(transaction: Transaction, { sessionId, newTitle }: Destin
   if (!session) throw new Problem('That session was deleted');
   if (roomIn(session) === 0) throw new Problem(SESSION_FULL);
 
-  const { capturePath, sizeInPoints, ...fields } = page;
-  const columns = {
-    ...fields,
-    sessionId,
-    position: session.pageCount,
-    widthInPoints: sizeInPoints?.width ?? null,
-    heightInPoints: sizeInPoints?.height ?? null,
-    updatedAt: now,
-  };
+  const { capturePath, ...fields } = page;
+  const columns = { ...toColumns(fields), sessionId, position: session.pageCount, updatedAt: now };
   const names = Object.keys(columns);
   await transaction.run(
     `INSERT INTO pages (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})`,

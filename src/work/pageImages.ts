@@ -51,9 +51,8 @@ export function withTurnedImage(
   );
 }
 
-/** Returns whether the page still has its image, and marks it failed if not. */
-export async function checkImage({ store, files }: Resources, page: PageSummary): Promise<boolean> {
+/** Marks the page failed if its image is gone. */
+export async function checkImage({ store, files }: Resources, page: PageSummary): Promise<void> {
   const exists = await files.exists(files.documentUri(page.imagePath));
   if (!exists && page.ocrError !== IMAGE_MISSING) await store.ocr.fail(page, IMAGE_MISSING);
-  return exists;
 }

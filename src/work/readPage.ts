@@ -1,5 +1,5 @@
 import { IMAGE_MISSING, type PageSummary } from '@/domain/page';
-import { explain, Problem } from '@/domain/problem';
+import { explain, messageOf, Problem } from '@/domain/problem';
 
 import { withTurnedImage } from './pageImages';
 import type { Resources } from './resources';
@@ -16,6 +16,6 @@ export async function readPage(resources: Resources, page: PageSummary): Promise
     if (quarterTurns === 0) await store.ocr.finish(page, blocks);
     else await withTurnedImage(resources, page, quarterTurns, (upright) => store.ocr.finish(page, blocks, upright));
   } catch (error) {
-    await store.ocr.fail(page, explain(error, error instanceof Error ? error.message : String(error)));
+    await store.ocr.fail(page, explain(error, messageOf(error)));
   }
 }
